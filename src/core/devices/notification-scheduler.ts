@@ -2,9 +2,12 @@ import type { ResultAsync } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
 import type { Language } from '@/core/i18n/messages';
-import type { Instant } from '@/core/time/time';
+import { type Instant, SECOND_MS } from '@/core/time/time';
 
 import type { PermissionState } from './permission';
+
+/** Android drops a trigger date that has just passed, and iOS rejects one under a second ahead. */
+export const IMMEDIATE_DELIVERY_WINDOW_MS = 5 * SECOND_MS;
 
 /** Both travel channels vibrate and are exempt from Android's Doze limits. */
 export type NotificationChannel = 'travel-sound' | 'travel-silent' | 'reminders' | 'announcements';
