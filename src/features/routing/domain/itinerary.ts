@@ -1,4 +1,5 @@
-import type { DaySeconds, LocalDate } from '@/core/time/time';
+import { getItem } from '@/core/collections';
+import { type DaySeconds, type Instant, type LocalDate, toInstant } from '@/core/time/time';
 
 export interface RideStop {
   readonly stationId: string;
@@ -42,4 +43,24 @@ export interface Itinerary {
 
 export function listRides(itinerary: Itinerary): RideLeg[] {
   return itinerary.legs.filter((leg) => leg.type === 'ride');
+}
+
+export function getBoardingStop(ride: RideLeg): RideStop {
+  return getItem(ride.stops, 0);
+}
+
+export function getExitStop(ride: RideLeg): RideStop {
+  return getItem(ride.stops, ride.stops.length - 1);
+}
+
+export function getDepartureInstant(itinerary: Itinerary): Instant {
+  return toInstant(itinerary.serviceDate, itinerary.departure);
+}
+
+export function getArrivalInstant(itinerary: Itinerary): Instant {
+  return toInstant(itinerary.serviceDate, itinerary.arrival);
+}
+
+export function isWalkOnly(itinerary: Itinerary): boolean {
+  return itinerary.legs.every((leg) => leg.type === 'walk');
 }

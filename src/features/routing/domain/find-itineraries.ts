@@ -1,0 +1,141 @@
+import { memoizeByObject } from '@/core/collections';
+import {
+  addLocalDays,
+  DAY_SECONDS,
+  type DaySeconds,
+  getDaySeconds,
+  getLocalDate,
+  HOUR_SECONDS,
+  type Instant,
+  type LocalDate,
+  toServiceSeconds,
+} from '@/core/time/time';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
+
+import {
+  type DayQuery,
+  findDayItinerary,
+  findDayItineraryArrivingBy,
+  type RouteQuery,
+} from './day-itineraries';
+import { getArrivalInstant, getDepartureInstant, isWalkOnly, type Itinerary } from './itinerary';
+
+export interface DepartureQuery extends RouteQuery {
+  readonly departAt: Instant;
+}
+
+export interface ArrivalQuery extends RouteQuery {
+  readonly arriveBy: Instant;
+}
+
+/** A deadline before this time of day is also met by the previous evening's trains. */
+const NIGHT_END: DaySeconds = 4 * HOUR_SECONDS;
+
+const getTimetableSpan = memoizeByObject(({ timetable }: TransitData) => {
+  let end: DaySeconds = 0;
+  for (const { trips } of timetable.patterns) {
+    for (const { arrivals } of trips) end = Math.max(end, arrivals.at(-1) ?? 0);
+  }
+  return { end };
+});
+
+/** Calls `searchDay` for the date of `instant`, and for the day before until `previousDayEnd`. */
+function searchServiceDays(
+  instant: Instant,
+  previousDayEnd: DaySeconds,
+  searchDay: (serviceDate: LocalDate) => Itinerary[],
+): Itinerary[] {
+  const date = getLocalDate(instant);
+  const itineraries = searchDay(date);
+  if (getDaySeconds(instant) + DAY_SECONDS > previousDayEnd) return itineraries;
+  // A walk alone would be found on both days.
+  const previousDay = searchDay(addLocalDays(date, -1)).filter((other) => !isWalkOnly(other));
+  return [...previousDay, ...itineraries];
+}
+
+function compareItineraries(a: Itinerary, b: Itinerary): number {
+  return (
+    getArrivalInstant(a) - getArrivalInstant(b) ||
+    a.transferCount - b.transferCount ||
+    getDepartureInstant(b) - getDepartureInstant(a)
+  );
+}
+
+function listDayItineraries(
+  data: TransitData,
+  query: DayQuery,
+  departAt: Instant,
+  count: number,
+): Itinerary[] {
+  const itineraries: Itinerary[] = [];
+  let earliestDeparture = Math.ceil(toServiceSeconds(query.serviceDate, departAt));
+  while (itineraries.length < count) {
+    const itinerary = findDayItinerary(data, query, earliestDeparture);
+    if (itinerary === undefined) break;
+    itineraries.push(itinerary);
+    // A walk has no timetable, so it has no later alternatives.
+    if (isWalkOnly(itinerary)) break;
+    earliestDeparture = itinerary.departure + 1;
+  }
+  return itineraries;
+}
+
+/**
+ * Returns up to `count` itineraries, best first, each leaving after the one before it. It searches
+ * the service day of `departAt` and what remains of the previous one, never a later day.
+ */
+export function findItineraries(
+  data: TransitData,
+  { departAt, count, ...route }: DepartureQuery & { readonly count: number },
+): Itinerary[] {
+  return searchServiceDays(departAt, getTimetableSpan(data).end, (serviceDate) =>
+    listDayItineraries(data, { ...route, serviceDate }, departAt, count),
+  )
+    .sort(compareItineraries)
+    .slice(0, count);
+}
+
+/** Ranks by earliest arrival, then fewest transfers, then latest departure. */
+export function findBestItinerary(data: TransitData, query: DepartureQuery): Itinerary | undefined {
+  return findItineraries(data, { ...query, count: 1 })[0];
+}
+
+function listDayItinerariesArrivingBy(
+  data: TransitData,
+  query: DayQuery,
+  arriveBy: Instant,
+  count: number,
+): Itinerary[] {
+  const itineraries: Itinerary[] = [];
+  let latestArrival = Math.floor(toServiceSeconds(query.serviceDate, arriveBy));
+  while (itineraries.length < count) {
+    const itinerary = findDayItineraryArrivingBy(data, query, latestArrival);
+    if (itinerary === undefined) break;
+    itineraries.push(itinerary);
+    if (isWalkOnly(itinerary)) break;
+    latestArrival = itinerary.arrival - 1;
+  }
+  return itineraries;
+}
+
+/** Returns up to `count` itineraries that arrive by `arriveBy`, the latest departure first. */
+export function findItinerariesArrivingBy(
+  data: TransitData,
+  { arriveBy, count, ...route }: ArrivalQuery & { readonly count: number },
+): Itinerary[] {
+  return searchServiceDays(arriveBy, DAY_SECONDS + NIGHT_END, (serviceDate) =>
+    listDayItinerariesArrivingBy(data, { ...route, serviceDate }, arriveBy, count),
+  )
+    .sort((a, b) => getDepartureInstant(b) - getDepartureInstant(a))
+    .slice(0, count);
+}
+
+/** Returns the itinerary that leaves last on `serviceDate`. A walk alone has no last departure. */
+export function findLastItinerary(data: TransitData, query: DayQuery): Itinerary | undefined {
+  const itinerary = findDayItineraryArrivingBy(
+    data,
+    query,
+    getTimetableSpan(data).end + DAY_SECONDS,
+  );
+  return itinerary === undefined || isWalkOnly(itinerary) ? undefined : itinerary;
+}
