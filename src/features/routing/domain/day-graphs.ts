@@ -1,6 +1,7 @@
 import { memoizeByObject } from '@/core/collections';
 import type { LocalDate } from '@/core/time/time';
 import { getLineService } from '@/features/timetable/domain/line-service';
+import type { TripPattern } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { reverseRoute, splitIntoRoutes } from './pattern-routes';
@@ -22,14 +23,16 @@ function reverseTransferRule(rule: TransferRule): TransferRule {
   };
 }
 
+export function listRunningPatterns(data: TransitData, serviceDate: LocalDate): TripPattern[] {
+  return data.timetable.patterns.filter(
+    ({ lineId, serviceId }) =>
+      getLineService(data, lineId, serviceDate).service?.serviceId === serviceId,
+  );
+}
+
 function buildDayGraphs(data: TransitData, serviceDate: LocalDate): DayGraphs {
-  const { patterns, integrations } = data.timetable;
-  const routes = patterns
-    .filter(
-      ({ lineId, serviceId }) =>
-        getLineService(data, lineId, serviceDate).service?.serviceId === serviceId,
-    )
-    .flatMap(splitIntoRoutes);
+  const { integrations } = data.timetable;
+  const routes = listRunningPatterns(data, serviceDate).flatMap(splitIntoRoutes);
   return {
     forward: buildRoutingGraph(routes, integrations),
     backward: buildRoutingGraph(routes.map(reverseRoute), integrations.map(reverseTransferRule)),
