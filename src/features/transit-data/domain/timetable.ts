@@ -76,7 +76,8 @@ export interface ServiceDay {
   readonly source: SourceRef;
 }
 
-export type PlaceCategory = 'hospital' | 'university' | 'mall' | 'transport' | 'other';
+export const PLACE_CATEGORIES = ['hospital', 'university', 'mall', 'transport', 'other'] as const;
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
 export const PLACE_KINDS = [
   'airport',

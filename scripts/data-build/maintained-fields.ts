@@ -1,0 +1,79 @@
+import { parseClockTime } from '@/core/time/time';
+import { z } from '@/core/validation/zod';
+import {
+  checkedAtSchema,
+  httpsUrlSchema,
+  textSchema,
+} from '@/features/transit-data/data/field-schemas';
+
+/** Indexed like `getWeekday`. */
+export const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+const WINDOW_PATTERN = /^([01]\d|2[0-4]):[0-5]\d-(([01]\d|2[0-4]):[0-5]\d|close)$/;
+
+// Every object is strict: a misspelled optional field would otherwise be dropped in silence.
+export const translationsSchema = z.strictObject({ pt: textSchema, en: textSchema });
+
+export const sourceSchema = z.strictObject({
+  label: textSchema,
+  url: z.optional(httpsUrlSchema),
+  checkedAt: checkedAtSchema,
+  isEstimate: z._default(z.boolean(), false),
+});
+
+/** The bounds of Ceará, which catch a lost sign and swapped coordinates. */
+export const latitudeSchema = z.number().check(z.gte(-8), z.lte(-2.5));
+export const longitudeSchema = z.number().check(z.gte(-41.5), z.lte(-37));
+
+export const weekdaysSchema = z.pipe(
+  z.array(z.enum(WEEKDAY_NAMES)),
+  z.transform((names) => names.map((name) => WEEKDAY_NAMES.indexOf(name))),
+);
+
+const windowSchema = z.pipe(
+  z.string().check(
+    z.regex(WINDOW_PATTERN, { error: 'expected HH:MM-HH:MM or HH:MM-close', abort: true }),
+    z.refine((text) => text.slice(0, 5) < text.slice(6), 'expected the start before the end'),
+  ),
+  z.transform((text) => ({
+    from: parseClockTime(text),
+    to: text.endsWith('close') ? undefined : parseClockTime(text.slice(6)),
+  })),
+);
+
+export const weeklyHoursSchema = z.array(
+  z.strictObject({
+    weekdays: weekdaysSchema.check(z.minLength(1)),
+    windows: z.array(windowSchema).check(z.minLength(1)),
+  }),
+);
+
+/** Accepts the keys of `records`, which `fileName` defines. */
+export function createReferenceSchema(records: object, fileName: string): z.ZodMiniString<string> {
+  return z
+    .string()
+    .check(z.refine((id) => Object.hasOwn(records, id), `expected an id from data/${fileName}`));
+}
+
+/** Like `createReferenceSchema`, and replaces the id by its record. */
+export function createLookupSchema<Value>(
+  records: Readonly<Record<string, Value>>,
+  fileName: string,
+): z.ZodMiniType<Value, string> {
+  return z.pipe(
+    createReferenceSchema(records, fileName),
+    z.transform((id) => records[id] ?? z.NEVER),
+  );
+}
+
+/** Rejects a list in which two items have the same `getKey`, and points at the second. */
+export function checkDistinct<Item>(
+  getKey: (item: Item) => string,
+): z.core.$ZodCheck<readonly Item[]> {
+  return z.superRefine((items, context) => {
+    const keys = items.map(getKey);
+    for (const [index, key] of keys.entries()) {
+      if (keys.indexOf(key) === index) continue;
+      context.addIssue({ code: 'custom', path: [index], input: key, message: 'duplicate entry' });
+    }
+  });
+}
