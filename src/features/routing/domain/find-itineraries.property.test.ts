@@ -1,3 +1,5 @@
+import { createRandom } from '@tests/support/random';
+
 import { parseClockTime, toInstant } from '@/core/time/time';
 import { indexTransitData } from '@/features/transit-data/domain/transit-data';
 
@@ -14,15 +16,6 @@ const START = parseClockTime('22:30');
 const SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
 const STATION_IDS = [...'abcdefghi'];
 const LINE_IDS = ['l1', 'l2', 'l3', 'l4'];
-
-/** Returns a function that draws integers from 0 to `limit` exclusive (Park–Miller). */
-function createRandom(seed) {
-  let state = seed * 7919;
-  return (limit) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state % limit;
-  };
-}
 
 function pickStations(random, count) {
   const remaining = [...STATION_IDS];
@@ -81,7 +74,8 @@ function createIntegrations(random, lines) {
 }
 
 function createNetwork(seed) {
-  const random = createRandom(seed);
+  const { nextInteger } = createRandom(seed);
+  const random = (limit) => nextInteger(0, limit - 1);
   const lines = LINE_IDS.map((id) => ({ id, stationIds: pickStations(random, 3 + random(3)) }));
   const weekdays = Array(7).fill(true);
   const timetable = {
