@@ -3,9 +3,7 @@ import timetableJson from '@assets/data/timetable.json';
 
 import type { TransitData } from '../domain/transit-data';
 import { parseTransitData } from './parse-published-files';
-
-/** Known without loading the files, which a launch with newer downloads never needs. */
-export const BUNDLED_VERSIONS = { timetable: timetableJson.version, rules: rulesJson.version };
+import type { Snapshot } from './snapshot';
 
 let bundledData: TransitData | undefined;
 
@@ -18,4 +16,13 @@ export function loadBundledData(): TransitData {
     },
   );
   return bundledData;
+}
+
+export function loadBundledSnapshot(): Snapshot {
+  return { data: loadBundledData(), json: { timetable: timetableJson, rules: rulesJson } };
+}
+
+/** The rules name their timetable, so their version orders the pair. */
+export function isOlderThanBundled(rulesVersion: string): boolean {
+  return rulesVersion < rulesJson.version;
 }
