@@ -3,6 +3,7 @@ import { z } from '@/core/validation/zod';
 
 /** The newest `formatVersion` that this build can read, and the one that `data:build` writes. */
 export const FORMAT_VERSION = 1;
+export const MAX_FILE_BYTES = 5_000_000;
 export const MAX_DAY_SECONDS = 48 * 3600;
 const MAX_TEXT_LENGTH = 1000;
 const MAX_PRICE_CENTS = 100_000;
