@@ -1,7 +1,9 @@
 import { darkColors, NEAR_BLACK, WHITE } from './colors';
 
 export const MIN_TEXT_CONTRAST = 4.5;
-const BRIGHTEN_STEP = 0.08;
+const MIN_STROKE_CONTRAST = 4;
+const BRIGHTEN_FACTOR = 1.08;
+const BRIGHTEN_OFFSET = 5;
 
 function parseChannels(hexColor: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
@@ -29,7 +31,7 @@ export function getReadableTextColor(fillColor: string): string {
 /** Raises the brightness more than it adds white, which keeps the hue saturated. */
 function brightenColor(hexColor: string): string {
   const channels = parseChannels(hexColor).map((channel) =>
-    Math.min(255, Math.ceil(channel * (1 + BRIGHTEN_STEP) + 64 * BRIGHTEN_STEP)),
+    Math.min(255, Math.ceil(channel * BRIGHTEN_FACTOR + BRIGHTEN_OFFSET)),
   );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
@@ -37,6 +39,8 @@ function brightenColor(hexColor: string): string {
 /** Returns a line's colour for rails and map strokes: lightened on the dark theme until it stands out. */
 export function getStrokeColor(lineColor: string, isDark: boolean): string {
   let color = lineColor;
-  while (isDark && getContrastRatio(color, darkColors.background) < 4) color = brightenColor(color);
+  while (isDark && getContrastRatio(color, darkColors.background) < MIN_STROKE_CONTRAST) {
+    color = brightenColor(color);
+  }
   return color;
 }
