@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (executablePath === undefined) {
+    throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
+
+/** A touch phone on the preview, which is started unless it already runs on `PREVIEW_PORT`. */
+export const PREVIEW_CONFIG: PlaywrightTestConfig = {
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 15_000,
+    // Not UTC−3, so that any use of the device's zone shows.
+    timezoneId: 'Asia/Tokyo',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${PREVIEW_PORT}`,
+    cwd: path.join(__dirname, '../..'),
+    url: PREVIEW_URL,
+    reuseExistingServer: process.env.CI === undefined,
+    timeout: 180_000,
+  },
+};
