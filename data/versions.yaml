@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000001-03847c47
-rules: 000001-556cd8d7
+timetable: 000002-8d627d2a
+rules: 000002-d15087e0
