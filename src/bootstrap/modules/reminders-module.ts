@@ -1,8 +1,22 @@
+import {
+  bindReminderStores,
+  createReminderStores,
+} from '@/features/routines/presentation/stores/reminder-stores';
+
 import type { BaseServices } from '../base-services';
 import type { FeatureModule } from '../feature-module';
 import type { createCommutesModule } from './commutes-module';
 
-export const createRemindersModule: (
+export function createRemindersModule(
   base: BaseServices,
-  commutes: ReturnType<typeof createCommutesModule>,
-) => FeatureModule = () => ({ providers: [] });
+  _commutes: ReturnType<typeof createCommutesModule>,
+): FeatureModule {
+  const stores = createReminderStores(base.devices.keyValues);
+  return {
+    providers: [bindReminderStores(stores)],
+    async hydrate() {
+      await stores.routineStore.getState().hydrate();
+      await stores.departureReminderStore.getState().hydrate();
+    },
+  };
+}

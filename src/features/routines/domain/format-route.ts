@@ -1,0 +1,31 @@
+import { commonMessages } from '@/core/i18n/common-messages';
+import { formatWeekday } from '@/core/i18n/format';
+import type { Language } from '@/core/i18n/messages';
+import { formatDayMonth, type LocalDate } from '@/core/time/time';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
+
+import { notificationMessages } from '../messages/notification-messages';
+import type { TrainRoute } from './trains';
+
+/** Accepts a stored `stationId` that has left the data. */
+export function formatStationName(
+  data: TransitData,
+  stationId: string,
+  language: Language,
+): string {
+  return data.stationsById.get(stationId)?.name ?? notificationMessages[language].unknownStation;
+}
+
+/** Formats as `Maracanaú → Benfica`, or as `Maracanaú, towards Chico da Silva` without `toId`. */
+export function formatRoute(data: TransitData, route: TrainRoute, language: Language): string {
+  const origin = formatStationName(data, route.fromId, language);
+  if (route.toId !== undefined)
+    return `${origin} → ${formatStationName(data, route.toId, language)}`;
+  const terminus = formatStationName(data, route.terminusId ?? '', language);
+  return `${origin}, ${commonMessages[language].towards} ${terminus}`;
+}
+
+/** Formats as `Tuesday 12/01`. */
+export function formatDay(date: LocalDate, language: Language): string {
+  return `${formatWeekday(date, language)} ${formatDayMonth(date)}`;
+}

@@ -1,0 +1,100 @@
+import { type Instant, MINUTE_MS } from '@/core/time/time';
+import type { RouteQuery } from '@/features/routing/domain/day-itineraries';
+import { findItineraries } from '@/features/routing/domain/find-itineraries';
+import {
+  getArrivalInstant,
+  getDepartureInstant,
+  isWalkOnly,
+  type Itinerary,
+} from '@/features/routing/domain/itinerary';
+import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
+import { listRemainingDepartures } from '@/features/timetable/domain/departures';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
+
+/** A trip between two stations or, without `toId`, the departures of one line to one terminus. */
+export interface TrainRoute {
+  readonly fromId: string;
+  readonly toId?: string;
+  readonly lineId?: string;
+  readonly terminusId?: string;
+}
+
+/** Both instants are whole minutes, as riders see them. */
+export interface Train {
+  readonly departAt: Instant;
+  /** Absent for a route without `toId`. */
+  readonly arriveAt?: Instant;
+  readonly isEstimate: boolean;
+}
+
+/** A train further than this from the expected time counts as another train. */
+export const MAX_TRAIN_SHIFT_MS = 30 * MINUTE_MS;
+
+export function floorToMinute(instant: Instant): Instant {
+  return instant - (instant % MINUTE_MS);
+}
+
+/** False when a station of the saved `route` has left the data. */
+export function hasRouteStations(data: TransitData, route: TrainRoute): boolean {
+  return [route.fromId, route.toId, route.terminusId].every(
+    (stationId) => stationId === undefined || data.stationsById.has(stationId),
+  );
+}
+
+/** Like `findItineraries`, but falls back to trips that the planner offers in two parts. */
+export function findTripItineraries(
+  data: TransitData,
+  { fromId, toId }: RouteQuery,
+  departAt: Instant,
+  count: number,
+): Itinerary[] {
+  const query = { fromId, toId, departAt, count };
+  const itineraries = findItineraries(data, query);
+  if (itineraries.length > 0) return itineraries;
+  return findItineraries(data, { ...query, maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT });
+}
+
+function* listTripTrains(data: TransitData, route: RouteQuery, startAt: Instant): Generator<Train> {
+  let [itinerary] = findTripItineraries(data, route, startAt, 1);
+  while (itinerary !== undefined && !isWalkOnly(itinerary)) {
+    const departAt = floorToMinute(getDepartureInstant(itinerary));
+    const arriveAt = floorToMinute(getArrivalInstant(itinerary));
+    yield { departAt, arriveAt, isEstimate: itinerary.isEstimate };
+    [itinerary] = findTripItineraries(data, route, departAt + MINUTE_MS, 1);
+  }
+}
+
+/** Lazily yields the trains from `startAt` to the end of its service day. */
+export function* listTrains(
+  data: TransitData,
+  route: TrainRoute,
+  startAt: Instant,
+): Generator<Train> {
+  if (!hasRouteStations(data, route)) return;
+  const { fromId, toId, lineId } = route;
+  if (toId !== undefined) {
+    yield* listTripTrains(data, { fromId, toId }, startAt);
+    return;
+  }
+  const departures = listRemainingDepartures(data, { stationId: fromId, lineId }, startAt);
+  for (const { terminusId, at, isEstimate } of departures) {
+    if (terminusId === route.terminusId) yield { departAt: floorToMinute(at), isEstimate };
+  }
+}
+
+/** Finds a train again in `data`, by time: trip ids do not survive a new timetable. */
+export function findClosestTrain(
+  data: TransitData,
+  route: TrainRoute,
+  departAt: Instant,
+): Train | undefined {
+  const getShift = (train: Train): number => Math.abs(train.departAt - departAt);
+  let closest: Train | undefined;
+  for (const train of listTrains(data, route, departAt - MAX_TRAIN_SHIFT_MS)) {
+    if (train.departAt > departAt + MAX_TRAIN_SHIFT_MS) break;
+    // On a tie the earlier train wins, so the rider misses neither.
+    if (closest === undefined || getShift(train) < getShift(closest)) closest = train;
+    if (train.departAt >= departAt) break;
+  }
+  return closest;
+}
