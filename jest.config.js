@@ -5,11 +5,34 @@ const moduleNameMapper = {
   '^@tests/(.*)$': '<rootDir>/tests/$1',
 };
 
+/** The Node tests whose results could depend on the phone's time zone. */
+const CLOCK_TESTS = [
+  '<rootDir>/src/core/time/**/*.test.ts',
+  '<rootDir>/src/features/{bikes,commutes,fares,home,planner,routines,timetable}/**/*.test.ts',
+];
+
+function createNodeProject(displayName, timeZone, testMatch) {
+  return {
+    displayName,
+    testEnvironment: '<rootDir>/tests/support/time-zone-environment.js',
+    testEnvironmentOptions: { baseEnvironment: 'jest-environment-node', timeZone },
+    testMatch: [...testMatch, '!**/*.native.test.ts'],
+    moduleNameMapper,
+  };
+}
+
 /** Runs `*.test.tsx` (screens) and `*.native.test.ts` (adapters) under one platform's preset. */
-function createNativeProject(platform) {
+function createNativeProject(platform, timeZone) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/support/time-zone-environment.js',
+    testEnvironmentOptions: {
+      ...preset.testEnvironmentOptions,
+      baseEnvironment: preset.testEnvironment,
+      timeZone,
+    },
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/**/*.native.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/native-setup.ts'],
@@ -25,13 +48,10 @@ module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 180_000,
   projects: [
-    {
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', '!**/*.native.test.ts'],
-      moduleNameMapper,
-    },
-    createNativeProject('ios'),
-    createNativeProject('android'),
+    createNodeProject('node', 'UTC', ['<rootDir>/**/*.test.ts']),
+    createNodeProject('node-tokyo', 'Asia/Tokyo', CLOCK_TESTS),
+    createNodeProject('node-new-york', 'America/New_York', CLOCK_TESTS),
+    createNativeProject('ios', 'Asia/Tokyo'),
+    createNativeProject('android', 'America/New_York'),
   ],
 };
