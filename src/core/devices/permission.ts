@@ -1,2 +1,4 @@
+export const PERMISSION_STATES = ['granted', 'undetermined', 'denied', 'blocked'] as const;
+
 /** `denied` can be requested again; `blocked` changes only in the system's settings. */
-export type PermissionState = 'granted' | 'undetermined' | 'denied' | 'blocked';
+export type PermissionState = (typeof PERMISSION_STATES)[number];
