@@ -9,8 +9,15 @@ import type { PermissionState } from './permission';
 /** Android drops a trigger date that has just passed, and iOS rejects one under a second ahead. */
 export const IMMEDIATE_DELIVERY_WINDOW_MS = 5 * SECOND_MS;
 
+export const NOTIFICATION_CHANNELS = [
+  'travel-sound',
+  'travel-silent',
+  'reminders',
+  'announcements',
+] as const;
+
 /** Both travel channels vibrate and are exempt from Android's Doze limits. */
-export type NotificationChannel = 'travel-sound' | 'travel-silent' | 'reminders' | 'announcements';
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 export type NotificationTarget =
   | { readonly type: 'route'; readonly href: string }
