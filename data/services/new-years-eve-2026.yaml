@@ -1,10 +1,14 @@
+# Written by `npm run data:import`. One time per station in each trip.
+
 weekdays: []
 start: 2026-12-31
 end: 2026-12-31
+exceptions: []
 source:
   label: Metrofor
   url: https://www.ce.gov.br/metrofor/gtfs/
   checkedAt: 2026-12-31
+  isEstimate: false
 patterns:
   - line: sul
     direction: 0

@@ -5,24 +5,15 @@ import { isNode, LineCounter, parseDocument } from 'yaml';
 
 import { z } from '@/core/validation/zod';
 
-import { DataError } from './data-error';
+import { attributeErrors, DataError } from './data-error';
 
 const MAX_ISSUE_COUNT = 10;
 const MAX_VALUE_LENGTH = 80;
 const englishErrors = z.locales.en().localeError;
 
 /** Decodes strictly, so a file in another encoding is refused instead of garbling names. */
-export function decodeUtf8(bytes: Uint8Array): string {
+function decodeUtf8(bytes: Uint8Array): string {
   return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-}
-
-/** Runs `read`, and reports whatever it throws as a fault of the file `fileLabel`. */
-export function attributeErrors<Value>(fileLabel: string, read: () => Value): Value {
-  try {
-    return read();
-  } catch (error) {
-    throw new DataError(`${fileLabel}: ${error instanceof Error ? error.message : String(error)}`);
-  }
 }
 
 function describeIssue(issue: z.core.$ZodIssue): string {

@@ -20,6 +20,7 @@ const REQUEST_HEADERS = {
 
 interface HttpSourceOptions {
   readonly timeoutMs?: number;
+  /** Replaces the default headers. A browser refuses to set `User-Agent`, so the preview needs it. */
   readonly headers?: Readonly<Record<string, string>>;
 }
 
