@@ -1,4 +1,9 @@
+import { createBikeCountStore } from '@/features/bikes/presentation/bike-count-store';
+import { bindBikeCountStore } from '@/features/bikes/presentation/use-available-bikes';
+
 import type { BaseServices } from '../base-services';
 import type { FeatureModule } from '../feature-module';
 
-export const createBikesModule: (base: BaseServices) => FeatureModule = () => ({ providers: [] });
+export function createBikesModule({ devices }: BaseServices): FeatureModule {
+  return { providers: [bindBikeCountStore(createBikeCountStore(devices.bikeFeed))] };
+}

@@ -3,6 +3,7 @@ import { defineMessages } from '@/core/i18n/messages';
 export const fareMessages = defineMessages({
   en: {
     title: 'Fares',
+    tabs: { prices: 'Prices', benefits: 'Half and free fare' },
     paymentMethods: {
       cash: 'cash',
       pix: 'Pix',
@@ -14,7 +15,7 @@ export const fareMessages = defineMessages({
     halfFare: (price: string) => `half fare ${price}`,
     maxChange: (amount: string) => `Change for up to ${amount}.`,
     noFare: 'No published fare',
-    waivedToday: 'Free today.',
+    waivedToday: (reason: string) => `Free today: ${reason}`,
     transfers: 'Transfers',
     spokenTransfer: (fromLine: string, toLine: string, stations: string, price: string) =>
       `From ${fromLine} to ${toLine}, ${stations}: ${price}`,
@@ -24,12 +25,10 @@ export const fareMessages = defineMessages({
     walkBetween: (fromName: string, toName: string) => `on foot from ${fromName} to ${toName}`,
     discounts: { half: 'Who pays half', free: 'Who rides free' },
     cards: 'Cards',
-    howToGet: (cardName: string) => `How to get it: ${cardName}`,
-    validOn: 'Valid on',
+    howToGetCard: 'How to get the card',
     documents: 'What to bring',
     documentProgress: (checkedCount: number, count: number) => `${checkedCount} of ${count}`,
     desks: 'Where to get it',
-    terms: 'Good to know',
     openWebsite: 'Open the website',
     route: 'Route',
     routeTo: (stationName: string) => `Route to ${stationName}`,
@@ -42,6 +41,7 @@ export const fareMessages = defineMessages({
   },
   pt: {
     title: 'Tarifas',
+    tabs: { prices: 'Preços', benefits: 'Meia e gratuidade' },
     paymentMethods: {
       cash: 'dinheiro',
       pix: 'Pix',
@@ -53,7 +53,7 @@ export const fareMessages = defineMessages({
     halfFare: (price) => `meia ${price}`,
     maxChange: (amount) => `Troco para até ${amount}.`,
     noFare: 'Sem tarifa publicada',
-    waivedToday: 'Hoje é grátis.',
+    waivedToday: (reason) => `Hoje é grátis: ${reason}`,
     transfers: 'Integrações',
     spokenTransfer: (fromLine, toLine, stations, price) =>
       `De ${fromLine} para ${toLine}, ${stations}: ${price}`,
@@ -63,12 +63,10 @@ export const fareMessages = defineMessages({
     walkBetween: (fromName, toName) => `a pé, de ${fromName} a ${toName}`,
     discounts: { half: 'Quem paga meia', free: 'Quem não paga' },
     cards: 'Cartões',
-    howToGet: (cardName) => `Como tirar: ${cardName}`,
-    validOn: 'Vale em',
+    howToGetCard: 'Como tirar o cartão',
     documents: 'O que levar',
     documentProgress: (checkedCount, count) => `${checkedCount} de ${count}`,
     desks: 'Onde tirar',
-    terms: 'Bom saber',
     openWebsite: 'Abrir o site',
     route: 'Rota',
     routeTo: (stationName) => `Rota até ${stationName}`,

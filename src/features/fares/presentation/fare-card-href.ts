@@ -1,0 +1,5 @@
+import { ROUTES } from '@/core/navigation/routes';
+
+export function getFareCardHref(cardId: string): string {
+  return `${ROUTES.fares}/${encodeURIComponent(cardId)}`;
+}
