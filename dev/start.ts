@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
+import { copyMapWorker } from './browser/copy-map-worker';
 import { startDataServer } from './data-server/data-server';
 import { getDataServerPort } from './data-server-port';
 
@@ -18,6 +19,7 @@ async function startDevServers(expoArguments: readonly string[]): Promise<void> 
   });
   const metroPort = Number(values.port);
 
+  copyMapWorker();
   // Like Metro, it listens on the local network by default, where a phone can reach it.
   const dataServer = await startDataServer({
     port: getDataServerPort(metroPort),

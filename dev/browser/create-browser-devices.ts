@@ -11,6 +11,7 @@ import {
   getDataServerUrl,
   type SimulatedNetwork,
 } from '../simulated-network';
+import { BrowserMapView } from './browser-map-view';
 import { BrowserTimePicker } from './browser-time-picker';
 import { persistEntries } from './persist-entries';
 import type { PreviewParameters } from './preview-parameters';
@@ -51,6 +52,7 @@ export async function createBrowserDevices(parameters: PreviewParameters): Promi
     ...fakes,
     timetableSource: network,
     bikeFeed: parameters.bikeFeed === 'on' ? createSimulatedBikeFeed(fakes.clock) : undefined,
+    MapView: BrowserMapView,
     TimePicker: BrowserTimePicker,
   };
   return { devices, fakes, network };
