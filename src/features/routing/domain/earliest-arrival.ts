@@ -1,5 +1,4 @@
 import type { DaySeconds } from '@/core/time/time';
-import type { Trip } from '@/features/transit-data/domain/timetable';
 
 import type { BoardingPoint, RoutingGraph } from './routing-graph';
 
@@ -14,7 +13,7 @@ export interface Label {
 
 export interface PathRide {
   readonly label: Label;
-  readonly trip: Trip;
+  readonly tripIndex: number;
   readonly exitIndex: number;
 }
 
@@ -31,12 +30,8 @@ export interface PathQuery {
   readonly maxRideCount: number;
 }
 
-const NO_ITEMS = [] as const;
-
-function findFirstTrip(
-  { route, departures }: BoardingPoint,
-  readyAt: DaySeconds,
-): Trip | undefined {
+/** Returns the index of the first departure at or after `readyAt`, or the count if none is. */
+function findTripIndex(departures: readonly DaySeconds[], readyAt: DaySeconds): number {
   let low = 0;
   let high = departures.length;
   while (low < high) {
@@ -44,7 +39,7 @@ function findFirstTrip(
     if ((departures[middle] ?? Infinity) < readyAt) low = middle + 1;
     else high = middle;
   }
-  return route.trips[low];
+  return low;
 }
 
 /**
@@ -55,43 +50,53 @@ function findFirstTrip(
  */
 export function findEarliestArrival(graph: RoutingGraph, query: PathQuery): Path | undefined {
   const { fromId, toId, departure, maxRideCount } = query;
+  const footpaths = graph.footpathsByStationId.get(fromId);
   let bestArrival = Infinity;
   let lastRide: PathRide | undefined;
-
-  for (const footpath of graph.footpathsByStationId.get(fromId) ?? NO_ITEMS) {
-    if (footpath.toId === toId) bestArrival = Math.min(bestArrival, departure + footpath.seconds);
+  if (footpaths !== undefined) {
+    for (const { toId: walkToId, seconds } of footpaths) {
+      if (walkToId === toId) bestArrival = Math.min(bestArrival, departure + seconds);
+    }
   }
 
   const queue: Label[] = [];
-  for (const { target, walkSeconds } of graph.entriesByStationId.get(fromId) ?? NO_ITEMS) {
+  for (const { target, walkSeconds } of graph.entriesByStationId.get(fromId) ?? []) {
     const readyAt = departure + walkSeconds;
     queue.push({ point: target, readyAt, rideCount: 1, previousRide: undefined });
   }
-  const earliestReadyAt = new Map<BoardingPoint, DaySeconds>();
+  let earliestReadyAt: Map<BoardingPoint, DaySeconds> | undefined;
 
   // The loop also visits the labels that it appends, so `rideCount` never decreases.
   for (const label of queue) {
+    if (label.readyAt >= bestArrival) continue;
     const { point, rideCount } = label;
-    const trip = label.readyAt < bestArrival ? findFirstTrip(point, label.readyAt) : undefined;
-    if (trip === undefined) continue;
+    // Past the last trip, every arrival below reads as Infinity.
+    const tripIndex = findTripIndex(point.departures, label.readyAt);
 
-    for (const { exitIndex, walkSeconds } of point.exitsByStationId.get(toId) ?? NO_ITEMS) {
-      const arrival = (trip.arrivals[exitIndex] ?? Infinity) + walkSeconds;
-      if (exitIndex > point.stopIndex && arrival < bestArrival) {
+    const exits = point.exitsByStationId.get(toId);
+    if (exits !== undefined) {
+      for (const { exitIndex, arrivals, seconds } of exits) {
+        if (exitIndex <= point.stopIndex) continue;
+        const arrival = (arrivals[tripIndex] ?? Infinity) + seconds;
+        if (arrival >= bestArrival) continue;
         bestArrival = arrival;
-        lastRide = { label, trip, exitIndex };
+        lastRide = { label, tripIndex, exitIndex };
       }
     }
     if (rideCount === maxRideCount) continue;
 
-    const isNextRideLast = rideCount + 1 === maxRideCount;
-    for (const { exitIndex, seconds, target } of point.transfers) {
-      const readyAt = (trip.arrivals[exitIndex] ?? Infinity) + seconds;
+    for (const { exitIndex, arrivals, seconds, target } of point.transfers) {
+      const isLastRide = rideCount + 1 === maxRideCount || target.transfers.length === 0;
+      if (isLastRide && !target.exitsByStationId.has(toId)) continue;
+      const readyAt = (arrivals[tripIndex] ?? Infinity) + seconds;
       if (readyAt >= bestArrival) continue;
-      if (isNextRideLast && !target.exitsByStationId.has(toId)) continue;
-      if (readyAt >= (earliestReadyAt.get(target) ?? Infinity)) continue;
-      earliestReadyAt.set(target, readyAt);
-      const previousRide = { label, trip, exitIndex };
+      if (!isLastRide) {
+        // Only a label that adds others is worth the look-up that discards a dominated one.
+        earliestReadyAt ??= new Map();
+        if (readyAt >= (earliestReadyAt.get(target) ?? Infinity)) continue;
+        earliestReadyAt.set(target, readyAt);
+      }
+      const previousRide = { label, tripIndex, exitIndex };
       queue.push({ point: target, readyAt, rideCount: rideCount + 1, previousRide });
     }
   }

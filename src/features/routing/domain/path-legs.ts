@@ -3,8 +3,9 @@ import { getItem } from '@/core/collections';
 import type { Path, PathQuery, PathRide } from './earliest-arrival';
 import { getBoardingStop, getExitStop, type Leg, type RideLeg } from './itinerary';
 
-function toRideLeg({ label, trip, exitIndex }: PathRide): RideLeg {
+function toRideLeg({ label, tripIndex, exitIndex }: PathRide): RideLeg {
   const { route, stopIndex } = label.point;
+  const trip = getItem(route.trips, tripIndex);
   return {
     type: 'ride',
     lineId: route.lineId,

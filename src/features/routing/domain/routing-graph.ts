@@ -17,17 +17,16 @@ export interface BoardingPoint {
   readonly exitsByStationId: ReadonlyMap<string, readonly Exit[]>;
 }
 
-export interface TransferEdge {
+/** Leaves a route at its stop `exitIndex`, then takes `seconds` to walk or to change trains. */
+export interface Exit {
   readonly exitIndex: number;
+  /** Parallel to the route's trips. */
+  readonly arrivals: readonly DaySeconds[];
   readonly seconds: number;
-  readonly target: BoardingPoint;
 }
 
-/** Reaches `stationId` by leaving the route at `exitIndex`, then walking if it is another stop. */
-export interface Exit {
-  readonly stationId: string;
-  readonly exitIndex: number;
-  readonly walkSeconds: number;
+export interface TransferEdge extends Exit {
+  readonly target: BoardingPoint;
 }
 
 /** Reaches `target` from `stationId`, by walking if it is at another station. */
@@ -57,14 +56,25 @@ function getStationId({ route, stopIndex }: BoardingPoint): string {
   return getItem(route.stationIds, stopIndex);
 }
 
-function createBoardingPoints(route: TripPattern, footpaths: readonly Footpath[]): BoardingPoint[] {
-  const exits = route.stationIds.flatMap((stationId, exitIndex): Exit[] => [
-    { stationId, exitIndex, walkSeconds: 0 },
-    ...footpaths
-      .filter(({ fromId }) => fromId === stationId)
-      .map(({ toId, seconds }) => ({ stationId: toId, exitIndex, walkSeconds: seconds })),
-  ]);
-  const exitsByStationId = groupItems(exits, (exit) => exit.stationId);
+function createExit(route: TripPattern, exitIndex: number, seconds: number): Exit {
+  const arrivals = route.trips.map((trip) => getItem(trip.arrivals, exitIndex));
+  return { exitIndex, arrivals, seconds };
+}
+
+function createBoardingPoints(
+  route: TripPattern,
+  footpathsByStationId: RoutingGraph['footpathsByStationId'],
+): BoardingPoint[] {
+  const exitsByStationId = new Map<string, Exit[]>();
+  const addExit = (stationId: string, exit: Exit): void => {
+    exitsByStationId.set(stationId, [...(exitsByStationId.get(stationId) ?? []), exit]);
+  };
+  route.stationIds.forEach((stationId, exitIndex) => {
+    addExit(stationId, createExit(route, exitIndex, 0));
+    for (const { toId, seconds } of footpathsByStationId.get(stationId) ?? []) {
+      addExit(toId, createExit(route, exitIndex, seconds));
+    }
+  });
   return route.stationIds.slice(0, -1).map((_, stopIndex) => ({
     route,
     stopIndex,
@@ -76,29 +86,30 @@ function createBoardingPoints(route: TripPattern, footpaths: readonly Footpath[]
 
 function listTransferEdges(
   route: TripPattern,
-  rules: readonly TransferRule[],
+  rulesByStationId: ReadonlyMap<string, readonly TransferRule[]>,
   pointsByStationId: ReadonlyMap<string, readonly BoardingPoint[]>,
 ): TransferEdge[] {
-  const lineRules = rules.filter((rule) => rule.fromLine === route.lineId);
-  return route.stationIds.flatMap((stationId, exitIndex) => {
+  const edges: TransferEdge[] = [];
+  route.stationIds.forEach((stationId, exitIndex) => {
+    const addEdge = (target: BoardingPoint, seconds: number): void => {
+      edges.push({ ...createExit(route, exitIndex, seconds), target });
+    };
     // Only skipped stops, short turns and overtaking give one direction several routes.
-    const sameLineEdges = (pointsByStationId.get(stationId) ?? [])
-      .filter(
-        ({ route: other }) =>
-          other !== route &&
-          other.lineId === route.lineId &&
-          other.directionId === route.directionId,
-      )
-      .map((target) => ({ exitIndex, seconds: SAME_LINE_TRANSFER_SECONDS, target }));
-    const integrationEdges = lineRules
-      .filter((rule) => rule.stationId === stationId)
-      .flatMap((rule) =>
-        (pointsByStationId.get(rule.toStationId) ?? [])
-          .filter((target) => target.route.lineId === rule.toLine)
-          .map((target) => ({ exitIndex, seconds: rule.minTransferMin * MINUTE_SECONDS, target })),
-      );
-    return [...sameLineEdges, ...integrationEdges];
+    for (const target of pointsByStationId.get(stationId) ?? []) {
+      const { lineId, directionId } = target.route;
+      if (target.route !== route && lineId === route.lineId && directionId === route.directionId) {
+        addEdge(target, SAME_LINE_TRANSFER_SECONDS);
+      }
+    }
+    for (const rule of rulesByStationId.get(stationId) ?? []) {
+      if (rule.fromLine !== route.lineId) continue;
+      for (const target of pointsByStationId.get(rule.toStationId) ?? []) {
+        if (target.route.lineId === rule.toLine)
+          addEdge(target, rule.minTransferMin * MINUTE_SECONDS);
+      }
+    }
   });
+  return edges;
 }
 
 /** Links `routes`, in none of which a trip may overtake another, by `rules`. */
@@ -113,11 +124,13 @@ export function buildRoutingGraph(
       toId: rule.toStationId,
       seconds: rule.minTransferMin * MINUTE_SECONDS,
     }));
-  const points = routes.flatMap((route) => createBoardingPoints(route, footpaths));
+  const footpathsByStationId = groupItems(footpaths, (footpath) => footpath.fromId);
+  const rulesByStationId = groupItems(rules, (rule) => rule.stationId);
+  const points = routes.flatMap((route) => createBoardingPoints(route, footpathsByStationId));
   const pointsByStationId = groupItems(points, getStationId);
 
   for (const [route, routePoints] of groupItems(points, (point) => point.route)) {
-    const edges = listTransferEdges(route, rules, pointsByStationId);
+    const edges = listTransferEdges(route, rulesByStationId, pointsByStationId);
     for (const point of routePoints) {
       point.transfers.push(...edges.filter((edge) => edge.exitIndex > point.stopIndex));
     }
@@ -135,6 +148,6 @@ export function buildRoutingGraph(
   ];
   return {
     entriesByStationId: groupItems(entries, (entry) => entry.stationId),
-    footpathsByStationId: groupItems(footpaths, (footpath) => footpath.fromId),
+    footpathsByStationId,
   };
 }
