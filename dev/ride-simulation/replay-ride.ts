@@ -1,0 +1,54 @@
+import { createFakeDevices } from '@dev/fakes/create-fake-devices';
+
+import type { LocationFix } from '@/core/devices/location-provider';
+import { DAY_MS, type Instant } from '@/core/time/time';
+import type { Itinerary } from '@/features/routing/domain/itinerary';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
+import { ALERT_ID_PREFIX } from '@/features/travel/presentation/service/travel-notifier';
+import { createTravelService } from '@/features/travel/presentation/service/travel-service';
+
+export interface ReplayedAlert {
+  readonly rideIndex: number;
+  readonly at: Instant;
+  readonly title: string;
+}
+
+/**
+ * Runs the phone's travel service with the screen off: code runs only when one of `fixes` arrives,
+ * and a scheduled notification is delivered when its time passes. Returns the get-off alerts.
+ */
+export async function replayRide(
+  data: TransitData,
+  itinerary: Itinerary,
+  startAt: Instant,
+  fixes: readonly LocationFix[],
+): Promise<ReplayedAlert[]> {
+  const devices = createFakeDevices({ now: startAt, position: null });
+  const service = createTravelService({
+    devices,
+    getData: () => data,
+    getPreferences: () => ({ sound: true, voice: false, language: 'en' }),
+    reportError: (error) => {
+      throw new Error(error.detail);
+    },
+  });
+  devices.location.defineTrackingTask(service.handleFixes);
+  await service.start(itinerary);
+  devices.lifecycle.setActive(false);
+
+  for (const fix of fixes) {
+    // An out-of-order fix arrives late; the clock never goes back.
+    devices.clock.setNow(Math.max(fix.at, devices.clock.now()));
+    await devices.location.deliverFixes([fix]);
+  }
+  devices.clock.advance(DAY_MS);
+
+  return devices.notifications
+    .getDelivered()
+    .filter(({ id }) => id.startsWith(ALERT_ID_PREFIX))
+    .map(({ id, deliveredAt, title }) => ({
+      rideIndex: Number(id.slice(ALERT_ID_PREFIX.length)),
+      at: deliveredAt,
+      title,
+    }));
+}

@@ -1,0 +1,1 @@
+export { TravelScreen as default } from '@/features/travel/presentation/screens/travel-screen';

@@ -1,0 +1,56 @@
+import { defineMessages } from '@/core/i18n/messages';
+
+/** The texts of notifications and speech. They name no abbreviation that a voice could misread. */
+export const announcementMessages = defineMessages({
+  en: {
+    alertTitle: (station: string, remainingCount: number): string => {
+      if (remainingCount === 0) return `${station}: get off now`;
+      if (remainingCount === 1) return `${station} is the next station`;
+      return `${station} in ${remainingCount} stations`;
+    },
+    getOffAfter: (stations: string) => `Get off after ${stations}.`,
+    getReady: 'Get ready to get off.',
+    connection: (train: string) => `Then take ${train}.`,
+    train: (line: string, terminus: string, station: string, time: string) =>
+      `${line} towards ${terminus}, from ${station} at ${time}`,
+    checkStationName: 'This is an estimate: check the station’s name.',
+    oppositeTitle: 'You are going the opposite way',
+    oppositeBody: (terminus: string) =>
+      `Your train goes towards ${terminus}. The get-off alert stays on.`,
+    missedConnectionTitle: 'Missed connection: new times',
+    missedTrainTitle: 'Missed train: new times',
+    replannedBody: (train: string, station: string, time: string) =>
+      `Take ${train}. You reach ${station} at ${time}.`,
+    lastTrainTitle: 'No later train today',
+    lastTrainBody: (station: string) =>
+      `The timetable has no other way to ${station} today. Ask the station staff.`,
+    trackingTitle: (station: string) => `On the way to ${station}`,
+    trackingBody: 'You will be alerted before you get off.',
+    previewSpeech: 'This is the get-off alert. It comes two stations before yours.',
+  },
+  pt: {
+    alertTitle: (station, remainingCount) => {
+      if (remainingCount === 0) return `${station}: desça agora`;
+      if (remainingCount === 1) return `${station} é a próxima estação`;
+      return `${station} em ${remainingCount} estações`;
+    },
+    getOffAfter: (stations) => `Desça depois de ${stations}.`,
+    getReady: 'Prepare-se para descer.',
+    connection: (train) => `Em seguida, pegue ${train}.`,
+    train: (line, terminus, station, time) =>
+      `${line}, sentido ${terminus}, em ${station} às ${time}`,
+    checkStationName: 'É uma estimativa: confira o nome da estação.',
+    oppositeTitle: 'Você está no sentido contrário',
+    oppositeBody: (terminus) =>
+      `Seu trem vai no sentido ${terminus}. O aviso de descida continua ligado.`,
+    missedConnectionTitle: 'Conexão perdida: novos horários',
+    missedTrainTitle: 'Trem perdido: novos horários',
+    replannedBody: (train, station, time) => `Pegue ${train}. Você chega a ${station} às ${time}.`,
+    lastTrainTitle: 'Não há mais trem hoje',
+    lastTrainBody: (station) =>
+      `Pela tabela, não dá mais para chegar a ${station} hoje. Procure um funcionário.`,
+    trackingTitle: (station) => `A caminho de ${station}`,
+    trackingBody: 'Você recebe um aviso antes de descer.',
+    previewSpeech: 'Este é o aviso de descida. Ele toca duas estações antes da sua.',
+  },
+});
