@@ -1,0 +1,1 @@
+export { CommuteEditorScreen as default } from '@/features/commutes/presentation/screens/commute-editor-screen';

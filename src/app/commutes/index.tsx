@@ -1,0 +1,1 @@
+export { CommutesScreen as default } from '@/features/commutes/presentation/screens/commutes-screen';

@@ -1,0 +1,161 @@
+import {
+  addLocalDays,
+  getLocalDate,
+  HOUR_MS,
+  type Instant,
+  type LocalDate,
+  MINUTE_SECONDS,
+  toInstant,
+} from '@/core/time/time';
+import type { DayQuery } from '@/features/routing/domain/day-itineraries';
+import { findLastItinerary } from '@/features/routing/domain/find-itineraries';
+import {
+  getDepartureInstant,
+  isWalkOnly,
+  type Itinerary,
+} from '@/features/routing/domain/itinerary';
+import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
+import { getLineService, listServiceDates } from '@/features/timetable/domain/line-service';
+import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
+
+import type { CommuteWindow } from './commute-window';
+import { findNextItineraries } from './next-itineraries';
+
+export interface CommuteRoute {
+  readonly fromId: string;
+  readonly toId: string;
+}
+
+/** Inside a window. */
+export interface ActiveCommute {
+  readonly status: 'active';
+  readonly route: CommuteRoute;
+  readonly next: Itinerary;
+  readonly following?: Itinerary;
+  /** The day's last departure that completes the trip, once it is near. */
+  readonly lastDepartureAt?: Instant;
+}
+
+/** Outside every window: `next` is the first itinerary of the next one. */
+export interface UpcomingCommute {
+  readonly status: 'upcoming';
+  readonly route: CommuteRoute;
+  readonly next: Itinerary;
+}
+
+/** Between two stations that are linked on foot. */
+export interface WalkingCommute {
+  readonly status: 'walk';
+  readonly route: CommuteRoute;
+  readonly minutes: number;
+}
+
+export type NoTrainReason =
+  | { readonly type: 'after_last'; readonly lastDepartureAt: Instant }
+  | { readonly type: 'closed' | 'unpublished' | 'expired' };
+
+export interface CommuteWithoutTrain {
+  readonly status: 'no_train';
+  readonly route: CommuteRoute;
+  readonly date: LocalDate;
+  readonly reason: NoTrainReason;
+  /** The first departure of the next day on which the trip is possible. */
+  readonly resumesAt?: Instant;
+}
+
+export type CommuteStatus =
+  | { readonly status: 'station_removed' }
+  | WalkingCommute
+  | ActiveCommute
+  | UpcomingCommute
+  | CommuteWithoutTrain;
+
+const LAST_TRAIN_WARNING_MS = HOUR_MS;
+
+function findLastDeparture(data: TransitData, query: DayQuery): Instant | undefined {
+  const last = findLastItinerary(data, { ...query, maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT });
+  return last && getDepartureInstant(last);
+}
+
+function findResumingDeparture(
+  data: TransitData,
+  route: CommuteRoute,
+  date: LocalDate,
+): Instant | undefined {
+  for (const serviceDate of listServiceDates(addLocalDays(date, 1))) {
+    const [first] = findNextItineraries(data, { ...route, departAt: toInstant(serviceDate, 0) });
+    if (first !== undefined) return getDepartureInstant(first);
+  }
+  return undefined;
+}
+
+function explainNoTrain(
+  data: TransitData,
+  route: CommuteRoute,
+  serviceDate: LocalDate,
+): NoTrainReason {
+  const lastDepartureAt = findLastDeparture(data, { ...route, serviceDate });
+  if (lastDepartureAt !== undefined) return { type: 'after_last', lastDepartureAt };
+  const statuses = [route.fromId, route.toId]
+    .flatMap((stationId) => getStation(data, stationId).lineIds)
+    .map((lineId) => getLineService(data, lineId, serviceDate))
+    .filter(({ service }) => service === undefined)
+    .map(({ status }) => status);
+  if (statuses.includes('expired')) return { type: 'expired' };
+  return { type: statuses.includes('unconfirmed') ? 'unpublished' : 'closed' };
+}
+
+function getRouteStatus(
+  data: TransitData,
+  route: CommuteRoute,
+  windowStart: Instant,
+  now: Instant,
+): CommuteStatus {
+  const departAt = Math.max(windowStart, now);
+  const [next, following] = findNextItineraries(data, { ...route, departAt });
+  if (next === undefined) {
+    const date = getLocalDate(departAt);
+    const reason = explainNoTrain(data, route, date);
+    return {
+      status: 'no_train',
+      route,
+      date,
+      reason,
+      resumesAt: findResumingDeparture(data, route, date),
+    };
+  }
+  if (isWalkOnly(next)) {
+    return { status: 'walk', route, minutes: (next.arrival - next.departure) / MINUTE_SECONDS };
+  }
+  if (now < windowStart) return { status: 'upcoming', route, next };
+
+  const lastAt = findLastDeparture(data, { ...route, serviceDate: next.serviceDate });
+  const isLastNear =
+    lastAt !== undefined && (following === undefined || lastAt - now <= LAST_TRAIN_WARNING_MS);
+  return {
+    status: 'active',
+    route,
+    next,
+    following,
+    lastDepartureAt: isLastNear ? lastAt : undefined,
+  };
+}
+
+/** Decides what the commute card shows for `window`, in its direction or the opposite one. */
+export function getCommuteStatus(
+  data: TransitData,
+  { commute, start }: CommuteWindow,
+  now: Instant,
+  isReversed = false,
+): CommuteStatus {
+  const { fromId, toId } = commute;
+  if (!data.stationsById.has(fromId) || !data.stationsById.has(toId)) {
+    return { status: 'station_removed' };
+  }
+  return getRouteStatus(
+    data,
+    isReversed ? { fromId: toId, toId: fromId } : { fromId, toId },
+    start,
+    now,
+  );
+}

@@ -1,0 +1,60 @@
+import type { Instant } from '@/core/time/time';
+import type { Profile } from '@/features/profile/domain/profile';
+import type { Itinerary } from '@/features/routing/domain/itinerary';
+import type { RiderStation } from '@/features/stations/domain/rider-station';
+import type { Station } from '@/features/transit-data/domain/timetable';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
+
+import { findNextItineraries } from './next-itineraries';
+
+export type SavedStationTrip =
+  | { readonly status: 'nearby' }
+  | { readonly status: 'no_route' }
+  | { readonly status: 'no_train'; readonly fromId: string }
+  | {
+      readonly status: 'found';
+      readonly itinerary: Itinerary;
+      /** True when the origin comes from the profile and not from the rider's position. */
+      readonly isOriginAssumed: boolean;
+    };
+
+interface SavedStationQuery {
+  readonly destination: Station;
+  readonly riderStations: readonly RiderStation[];
+  readonly profile: Profile;
+}
+
+/** Without a position, assumes a starred or picked station, else the other of Home and Work. */
+function findAssumedOrigin(
+  data: TransitData,
+  { destination, riderStations, profile }: SavedStationQuery,
+): Station | undefined {
+  const savedStations = [profile.homeStationId, profile.workStationId].flatMap(
+    (stationId) => data.stationsById.get(stationId ?? '') ?? [],
+  );
+  return [...riderStations.map(({ station }) => station), ...savedStations].find(
+    ({ id, region }) => id !== destination.id && region === destination.region,
+  );
+}
+
+/** Decides what the Home or Work button shows for the trip to `query.destination`. */
+export function getSavedStationTrip(
+  data: TransitData,
+  query: SavedStationQuery,
+  now: Instant,
+): SavedStationTrip {
+  const { destination, riderStations } = query;
+  const nearest = riderStations.find(({ reason }) => reason === 'nearest')?.station;
+  if (nearest?.id === destination.id) return { status: 'nearby' };
+  const origin = nearest ?? findAssumedOrigin(data, query);
+  if (origin?.region !== destination.region) return { status: 'no_route' };
+
+  const [itinerary] = findNextItineraries(data, {
+    fromId: origin.id,
+    toId: destination.id,
+    departAt: now,
+  });
+  return itinerary === undefined
+    ? { status: 'no_train', fromId: origin.id }
+    : { status: 'found', itinerary, isOriginAssumed: nearest === undefined };
+}

@@ -1,0 +1,164 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Row } from '@/core/components/stack';
+import { Touchable } from '@/core/components/touchable';
+import { commonMessages } from '@/core/i18n/common-messages';
+import { formatDuration, formatSpokenDuration, formatWeekday } from '@/core/i18n/format';
+import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { getPlannerHref } from '@/core/navigation/routes';
+import { spacing } from '@/core/theme/tokens';
+import {
+  countDaysBetween,
+  formatClockTime,
+  formatDayMonth,
+  formatInstantTime,
+  getLocalDate,
+  type LocalDate,
+} from '@/core/time/time';
+import { useClockValue, useToday } from '@/core/time/use-now';
+import { getDepartureInstant, listRides } from '@/features/routing/domain/itinerary';
+import { formatCountdown } from '@/features/timetable/presentation/format-countdown';
+import { LineBadges } from '@/features/transit-data/presentation/components/line-badge';
+import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
+
+import type {
+  CommuteWithoutTrain,
+  UpcomingCommute,
+  WalkingCommute,
+} from '../../domain/commute-status';
+import { commuteCardMessages } from '../../messages';
+import { formatRides } from '../format-rides';
+import { openItinerary } from '../open-itinerary';
+import { useRouteFormatter } from '../use-route-formatter';
+import { CommuteCardFrame } from './commute-card-frame';
+
+interface SummaryProps {
+  readonly heading: string;
+  /** Shown at the end of the heading's row. */
+  readonly accessory?: ReactNode;
+  readonly details: readonly string[];
+  readonly spokenParts: readonly string[];
+  readonly onPress: () => void;
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.xxs } });
+
+function Summary({
+  heading,
+  accessory,
+  details,
+  spokenParts,
+  onPress,
+}: SummaryProps): ReactElement {
+  return (
+    <Touchable label={spokenParts.join(', ')} onPress={onPress} style={styles.summary}>
+      <Row justify="space-between" wraps>
+        <AppText variant="heading">{heading}</AppText>
+        {accessory}
+      </Row>
+      {details.map((detail) => (
+        <AppText key={detail} variant="callout" tone="secondaryText">
+          {detail}
+        </AppText>
+      ))}
+    </Touchable>
+  );
+}
+
+function useDayText(date: LocalDate): string {
+  const { today, tomorrow } = useMessages(commonMessages);
+  const language = useLanguage();
+  const dayCount = countDaysBetween(useToday(), date);
+  if (dayCount === 0) return today.toLowerCase();
+  if (dayCount === 1) return tomorrow.toLowerCase();
+  return `${formatWeekday(date, language)}, ${formatDayMonth(date)}`;
+}
+
+export function UpcomingCommuteCard({
+  commute: { route, next },
+}: {
+  readonly commute: UpcomingCommute;
+}): ReactElement {
+  const messages = useMessages(commuteCardMessages);
+  const routeText = useRouteFormatter()(route);
+  const rideText = formatRides(useTransitData(), next, useLanguage());
+  const dayText = useDayText(getLocalDate(getDepartureInstant(next)));
+  const departureTime = formatClockTime(next.departure);
+  const arrivalTime = formatClockTime(next.arrival);
+  const notes = next.isEstimate ? [messages.unconfirmed] : [];
+  return (
+    <CommuteCardFrame toId={route.toId} dayText={dayText}>
+      <Summary
+        heading={`${departureTime} → ${arrivalTime}`}
+        accessory={<LineBadges lineIds={listRides(next).map(({ lineId }) => lineId)} />}
+        details={[routeText.text, ...notes]}
+        spokenParts={[
+          dayText,
+          departureTime,
+          routeText.spoken,
+          rideText,
+          messages.arrives(arrivalTime),
+          ...notes,
+        ]}
+        onPress={() => openItinerary(next)}
+      />
+    </CommuteCardFrame>
+  );
+}
+
+interface NoTrainCardProps {
+  readonly commute: CommuteWithoutTrain;
+  readonly onReverse?: () => void;
+}
+
+export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): ReactElement {
+  const { route, date, reason, resumesAt } = commute;
+  const messages = useMessages(commuteCardMessages);
+  const language = useLanguage();
+  const routeText = useRouteFormatter()(route);
+  const dayText = useDayText(date);
+  const heading = useClockValue((now) => {
+    if (reason.type !== 'after_last') return messages[reason.type];
+    const formatText = reason.lastDepartureAt < now ? messages.lastLeft : messages.lastLeaves;
+    return formatText(formatInstantTime(reason.lastDepartureAt));
+  });
+  const resumeText = useClockValue((now) =>
+    resumesAt === undefined
+      ? undefined
+      : messages.resumes(formatCountdown(resumesAt, now, language).spoken),
+  );
+  const notes = resumeText === undefined ? [] : [resumeText];
+  return (
+    <CommuteCardFrame toId={route.toId} dayText={dayText} onReverse={onReverse}>
+      <Summary
+        heading={heading}
+        details={[routeText.text, ...notes]}
+        spokenParts={[dayText, heading, routeText.spoken, ...notes]}
+        onPress={() => router.push(getPlannerHref({ ...route, departAt: resumesAt }))}
+      />
+    </CommuteCardFrame>
+  );
+}
+
+export function WalkingCommuteCard({
+  commute: { route, minutes },
+}: {
+  readonly commute: WalkingCommute;
+}): ReactElement {
+  const { walkOnly } = useMessages(commuteCardMessages);
+  const language = useLanguage();
+  const routeText = useRouteFormatter()(route);
+  return (
+    <CommuteCardFrame toId={route.toId}>
+      <Summary
+        heading={walkOnly(formatDuration(minutes))}
+        details={[routeText.text]}
+        spokenParts={[routeText.spoken, walkOnly(formatSpokenDuration(minutes, language))]}
+        onPress={() => router.push(getPlannerHref(route))}
+      />
+    </CommuteCardFrame>
+  );
+}
