@@ -2,6 +2,7 @@ import { clockTimeSchema, weeklyTripShape } from '@/core/validation/weekly-trip'
 import { z } from '@/core/validation/zod';
 
 import type { DepartureReminder } from '../domain/departure-reminder';
+import type { RefreshAlert } from '../domain/planned-notification';
 import { isValidName, isValidOffset, type Routine } from '../domain/routine';
 
 /** 2100-01-01. An instant beyond the range of `Date` would make date formatting throw. */
@@ -27,4 +28,14 @@ export const departureReminderSchema: z.ZodMiniType<DepartureReminder> = z.objec
   terminusId: z.string(),
   departAt: instantSchema,
   notifyBeforeMin: offsetSchema,
+});
+
+const textSchema = z.object({ title: z.string(), body: z.string() });
+
+export const refreshAlertSchema: z.ZodMiniType<RefreshAlert> = z.object({
+  id: z.string(),
+  channel: z.enum(['announcements', 'reminders']),
+  text: z.object({ en: textSchema, pt: textSchema }),
+  target: notificationTargetSchema,
+  expiresAt: instantSchema,
 });

@@ -35,8 +35,6 @@ export const notificationMessages = defineMessages({
       `Resumes ${day} ${time} at ${station}.`,
     resumesUnconfirmed: 'That day’s timetable is not published, so the time is an estimate.',
     changedTitle: 'Your train changed',
-    onDay: (day: string) => `On ${day}`,
-    fromDay: (day: string) => `From ${day}`,
     departureMoved: (time: string, previousTime: string) =>
       `it leaves at ${time} instead of ${previousTime}`,
     departureKept: (time: string) => `it still leaves at ${time}`,
@@ -83,8 +81,6 @@ export const notificationMessages = defineMessages({
     resumes: (day, time, station) => `Volta ${day}, ${time}, em ${station}.`,
     resumesUnconfirmed: 'O horário desse dia não foi publicado: é uma estimativa.',
     changedTitle: 'Seu trem mudou',
-    onDay: (day) => `Só ${day}`,
-    fromDay: (day) => `A partir de ${day}`,
     departureMoved: (time, previousTime) => `sai às ${time} em vez de ${previousTime}`,
     departureKept: (time) => `continua saindo às ${time}`,
     arrivalMoved: (time, previousTime) => `chega às ${time} em vez de ${previousTime}`,
