@@ -18,7 +18,7 @@ function serializeContent(notification: LocalNotification): string {
 
 /**
  * Makes the pending notifications equal `plan`, and resolves to the first error. Calls must not
- * overlap. With `shouldRearm`, unchanged notifications are scheduled again too.
+ * overlap.
  *
  * An entry that is already due is left as it is. Scheduling it could deliver it a second time, and
  * cancelling it would drop an inexact alarm that Android has yet to deliver.
@@ -26,7 +26,6 @@ function serializeContent(notification: LocalNotification): string {
 export async function syncNotifications(
   { notifications, clock }: Pick<Devices, 'notifications' | 'clock'>,
   plan: readonly LocalNotification[],
-  { shouldRearm }: { readonly shouldRearm: boolean },
 ): Promise<Result<void, AppError>> {
   const pending = await notifications.listPending();
   if (pending.isErr()) return err(pending.error);
@@ -47,7 +46,7 @@ export async function syncNotifications(
     const current = pendingById.get(planned.id);
     const isUnchanged =
       current !== undefined && serializeContent(current) === serializeContent(planned);
-    if (isDue(planned) || (isUnchanged && !shouldRearm)) continue;
+    if (isDue(planned) || isUnchanged) continue;
     results.push(await notifications.schedule(planned));
   }
   return results.find((result) => result.isErr()) ?? ok();

@@ -1,3 +1,4 @@
+import { notificationTargetSchema } from '@/core/notifications/notification-target-schema';
 import { clockTimeSchema, weeklyTripShape } from '@/core/validation/weekly-trip';
 import { z } from '@/core/validation/zod';
 

@@ -9,7 +9,11 @@ import { listOccurrences } from './occurrences';
 import type { PlannedNotification } from './planned-notification';
 import { buildReminderNotification } from './reminder-notification';
 import type { Routine } from './routine';
-import { getRoutineNotification, MAX_DUE_DURATION_MS } from './routine-notification';
+import {
+  getRoutineNotification,
+  MAX_DUE_DURATION_MS,
+  type RoutineNotification,
+} from './routine-notification';
 import { listSundayNotices } from './sunday-notice';
 
 export interface NotificationState {
@@ -59,7 +63,9 @@ function listRoutineNotifications(
 function addRenewalHint(plan: PlannedNotification[], language: Language): PlannedNotification[] {
   const last = plan.filter(({ kind }) => kind === 'routine').at(-1);
   const { renewal } = notificationMessages[language];
-  return plan.map((entry) => (entry === last ? { ...entry, body: `${entry.body} ${renewal}` } : entry));
+  return plan.map((entry) =>
+    entry === last ? { ...entry, body: `${entry.body} ${renewal}` } : entry,
+  );
 }
 
 /** Returns what should be pending at `now`, and what is due, in order of delivery. */
@@ -74,9 +80,14 @@ export function buildNotificationPlan(
   const others = sortByDelivery([
     ...reminders.slice(RESERVED_REMINDER_COUNT),
     ...listRoutineNotifications(state, now),
-    ...(state.isSundayNoticeEnabled ? listSundayNotices(data, state.riderStation, now, language) : []),
+    ...(state.isSundayNoticeEnabled
+      ? listSundayNotices(data, state.riderStation, now, language)
+      : []),
   ]);
-  const plan = [...reminders.slice(0, RESERVED_REMINDER_COUNT), ...others].slice(0, MAX_PLAN_LENGTH);
+  const plan = [...reminders.slice(0, RESERVED_REMINDER_COUNT), ...others].slice(
+    0,
+    MAX_PLAN_LENGTH,
+  );
   return addRenewalHint(sortByDelivery(plan), language);
 }
 
@@ -86,8 +97,10 @@ export function findNextRoutineNotification(
   routine: Routine,
   now: Instant,
   language: Language,
-): PlannedNotification | undefined {
+): RoutineNotification | undefined {
   const startAt = now + routine.notifyBeforeMin * MINUTE_MS + 1;
   const [departAt] = listOccurrences(routine.weekdays, routine.departTime, startAt);
-  return departAt === undefined ? undefined : getRoutineNotification(data, routine, departAt, language);
+  return departAt === undefined
+    ? undefined
+    : getRoutineNotification(data, routine, departAt, language);
 }

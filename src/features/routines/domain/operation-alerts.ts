@@ -5,7 +5,7 @@ import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import { getLine, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay } from './format-route';
+import { formatDay } from './format';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 
 /** Returns the operations of today or later whose id is not in `knownIds`. */

@@ -5,7 +5,7 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import type { CheckedReminder } from './departure-reminder';
-import { formatRoute } from './format-route';
+import { formatRoute } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import { getTrainHref } from './train-href';
 
@@ -18,11 +18,15 @@ function describeReminder(
   const route = formatRoute(data, reminder, language);
   const chosenTime = formatInstantTime(reminder.departAt);
   if (train === undefined) {
-    return { title: messages.removedTitle(chosenTime), body: `${route}. ${messages.seeAlternatives}` };
+    return {
+      title: messages.removedTitle(chosenTime),
+      body: `${route}. ${messages.seeAlternatives}`,
+    };
   }
   const time = formatInstantTime(train.departAt);
   const sentences = [`${route}.`];
-  if (train.arriveAt !== undefined) sentences.push(messages.arrival(formatInstantTime(train.arriveAt)));
+  if (train.arriveAt !== undefined)
+    sentences.push(messages.arrival(formatInstantTime(train.arriveAt)));
   if (time !== chosenTime) sentences.push(messages.reminderMoved(chosenTime));
   const title = train.isEstimate ? messages.estimatedTrainAt(time) : messages.trainAt(time);
   return { title: capitalizeText(title), body: sentences.join(' ') };

@@ -19,7 +19,7 @@ import {
 import { getLine, getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay, formatRoute } from './format-route';
+import { formatDay, formatRoute } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import type { Routine } from './routine';
 import { getTripHref } from './train-href';
@@ -27,6 +27,13 @@ import { findTripDay, type TripDay } from './trip-day';
 
 /** A routine's notification stays due until its train leaves, and at most this long after its time. */
 export const MAX_DUE_DURATION_MS = HOUR_MS;
+
+export interface RoutineNotification extends PlannedNotification {
+  /** The routine's time on the notified day. */
+  readonly departAt: Instant;
+  /** The title without the routine's name, such as "train at 07:03". */
+  readonly summary: string;
+}
 
 function describeTrains(
   data: TransitData,
@@ -41,11 +48,13 @@ function describeTrains(
   const destination = `${getStation(data, first.toId).name} ${formatClockTime(first.arrival)}`;
   const terminus = getStation(data, ride.terminusId).name;
   const direction = `${getLine(data, ride.lineId).name}, ${commonMessages[language].towards} ${terminus}`;
-  const transfers = first.transferCount > 0 ? `, ${messages.withTransfers(first.transferCount)}` : '';
+  const transfers =
+    first.transferCount > 0 ? `, ${messages.withTransfers(first.transferCount)}` : '';
   const laterTimes = later.map(({ departure }) => formatClockTime(departure));
 
   const sentences = [`${origin} → ${destination}.`, `${direction}${transfers}.`];
-  if (first.isEstimate) sentences.unshift(messages.unconfirmed(formatDay(first.serviceDate, language)));
+  if (first.isEstimate)
+    sentences.unshift(messages.unconfirmed(formatDay(first.serviceDate, language)));
   sentences.push(
     later.length > 0 ? messages.laterTrains(formatList(laterTimes, language)) : messages.lastTrain,
   );
@@ -94,7 +103,7 @@ function buildRoutineNotification(
   routine: Routine,
   departAt: Instant,
   language: Language,
-): PlannedNotification {
+): RoutineNotification {
   const tripDay = findTripDay(data, routine, departAt);
   const { title, body } = describeTripDay(data, routine, departAt, tripDay, language);
   const name = routine.name.trim();
@@ -107,6 +116,8 @@ function buildRoutineNotification(
   return {
     id: `routine/${routine.id}/${getLocalDate(departAt)}`,
     kind: 'routine',
+    departAt,
+    summary: title,
     title: name === '' ? capitalizeText(title) : `${name}: ${title}`,
     body,
     channel: 'reminders',
@@ -117,7 +128,7 @@ function buildRoutineNotification(
 }
 
 const getNotificationCache = memoizeByObject((_data: TransitData) =>
-  memoizeByObject((_routine: Routine) => new Map<string, PlannedNotification>()),
+  memoizeByObject((_routine: Routine) => new Map<string, RoutineNotification>()),
 );
 
 /** Cached, so that planning again on resume searches only the days that are new. */
@@ -126,7 +137,7 @@ export function getRoutineNotification(
   routine: Routine,
   departAt: Instant,
   language: Language,
-): PlannedNotification {
+): RoutineNotification {
   const cache = getNotificationCache(data)(routine);
   const key = `${language} ${departAt}`;
   let notification = cache.get(key);

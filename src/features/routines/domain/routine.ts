@@ -1,6 +1,8 @@
 import { CLOCK_TIME_PATTERN } from '@/core/time/time';
 import {
+  clockTimeSchema,
   type FieldErrorKey,
+  MONDAY_TO_FRIDAY,
   validateWeeklyTrip,
   type WeeklyTrip,
   type WeeklyTripErrors,
@@ -9,7 +11,8 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTIFY_BEFORE_MIN = 120;
-export const DEFAULT_NOTIFY_BEFORE_MIN = 15;
+const DEFAULT_NOTIFY_BEFORE_MIN = 15;
+const DEFAULT_DEPART_TIME = '07:00';
 
 /** `weekdays` are the days of `departTime`; the notification can fall on the evening before. */
 export interface Routine extends WeeklyTrip {
@@ -43,5 +46,30 @@ export function validateRoutine(data: TransitData, routine: Routine): RoutineErr
     name: isValidName(routine.name) ? undefined : 'nameTooLong',
     departTime: CLOCK_TIME_PATTERN.test(routine.departTime) ? undefined : 'timeInvalid',
     notifyBeforeMin: isValidOffset(routine.notifyBeforeMin) ? undefined : 'offsetInvalid',
+  };
+}
+
+/** Returns NaN, which `isValidOffset` rejects, unless `text` is a whole number. */
+export function parseOffset(text: string): number {
+  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+}
+
+/** Fills a new routine from unchecked route parameters. An invalid value is left at its default. */
+export function createRoutineDraft(
+  data: TransitData,
+  id: string,
+  { fromId, toId, departTime }: Partial<Record<'fromId' | 'toId' | 'departTime', unknown>>,
+): Routine {
+  const getKnownId = (stationId: unknown): string =>
+    typeof stationId === 'string' && data.stationsById.has(stationId) ? stationId : '';
+  return {
+    id,
+    name: '',
+    fromId: getKnownId(fromId),
+    toId: getKnownId(toId),
+    weekdays: MONDAY_TO_FRIDAY,
+    departTime: clockTimeSchema.safeParse(departTime).data ?? DEFAULT_DEPART_TIME,
+    notifyBeforeMin: DEFAULT_NOTIFY_BEFORE_MIN,
+    enabled: true,
   };
 }

@@ -20,7 +20,7 @@ import type { Station } from '@/features/transit-data/domain/timetable';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay } from './format-route';
+import { formatDay } from './format';
 import type { PlannedNotification } from './planned-notification';
 
 export const SUNDAY_NOTICE_TIME = '18:00';

@@ -1,11 +1,11 @@
-import { groupItems, getItem } from '@/core/collections';
+import { getItem, groupItems } from '@/core/collections';
 import { capitalizeText, formatList } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
 import { DAY_MS, formatInstantTime, getLocalDate } from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay, formatRoute } from './format-route';
+import { formatDay, formatRoute } from './format';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 import type { TrainChange } from './train-changes';
 import { getTrainHref } from './train-href';
@@ -25,12 +25,18 @@ function describeTimes({ previous, current }: TrainChange, language: Language): 
   ];
   const { arriveAt } = current;
   if (arriveAt !== undefined && previous.arriveAt !== undefined && arriveAt !== previous.arriveAt) {
-    clauses.push(messages.arrivalMoved(formatInstantTime(arriveAt), formatInstantTime(previous.arriveAt)));
+    clauses.push(
+      messages.arrivalMoved(formatInstantTime(arriveAt), formatInstantTime(previous.arriveAt)),
+    );
   }
   return formatList(clauses, language);
 }
 
-function describeChange(data: TransitData, change: TrainChange, language: Language): NotificationText {
+function describeChange(
+  data: TransitData,
+  change: TrainChange,
+  language: Language,
+): NotificationText {
   const messages = notificationMessages[language];
   const day = capitalizeText(formatDay(getLocalDate(change.previous.departAt), language));
   const sentences = [
@@ -54,11 +60,16 @@ function buildChangeAlert(data: TransitData, id: string, change: TrainChange): R
 }
 
 /** A routine, a commute and a reminder for the same train share one alert. */
-export function buildChangeAlerts(data: TransitData, changes: readonly TrainChange[]): RefreshAlert[] {
+export function buildChangeAlerts(
+  data: TransitData,
+  changes: readonly TrainChange[],
+): RefreshAlert[] {
   const changesById = groupItems(
     changes,
     ({ route, previous }) =>
       `train-change/${route.fromId}/${route.toId ?? route.terminusId}/${previous.departAt}`,
   );
-  return [...changesById].map(([id, sameTrain]) => buildChangeAlert(data, id, getItem(sameTrain, 0)));
+  return [...changesById].map(([id, sameTrain]) =>
+    buildChangeAlert(data, id, getItem(sameTrain, 0)),
+  );
 }

@@ -102,7 +102,9 @@ export function findTrainChanges(update: DataUpdate, trips: SavedTrips): TrainCh
   return [
     ...trips.routines
       .filter(({ enabled }) => enabled)
-      .flatMap((routine) => findFirstChange(update, routine, listRoutineTrains(update, routine), weekly)),
+      .flatMap((routine) =>
+        findFirstChange(update, routine, listRoutineTrains(update, routine), weekly),
+      ),
     ...trips.commutes.flatMap((commute) =>
       findFirstChange(update, commute, listCommuteTrains(update, commute), weekly),
     ),

@@ -32,7 +32,10 @@ function explainMissingTrains(data: TransitData, route: RouteQuery, departAt: In
   for (const { lineIds } of ends) {
     const services = lineIds.map((lineId) => getLineService(data, lineId, serviceDate));
     if (services.every(({ status }) => status === 'closed')) {
-      return { status: 'closed', operation: services.find(({ operation }) => operation)?.operation };
+      return {
+        status: 'closed',
+        operation: services.find(({ operation }) => operation)?.operation,
+      };
     }
   }
   const statuses = data.timetable.lines

@@ -4,6 +4,7 @@ import { defineMessages } from '@/core/i18n/messages';
 export const notificationMessages = defineMessages({
   en: {
     unknownStation: 'Removed station',
+    spokenArrow: 'to',
     trainAt: (time: string) => `train at ${time}`,
     estimatedTrainAt: (time: string) => `train at ${time} (estimate)`,
     unconfirmed: (day: string) => `The timetable for ${day} is not published. Usual times:`,
@@ -53,6 +54,7 @@ export const notificationMessages = defineMessages({
   },
   pt: {
     unknownStation: 'Estação removida',
+    spokenArrow: 'para',
     trainAt: (time) => `trem às ${time}`,
     estimatedTrainAt: (time) => `trem às ${time} (estimativa)`,
     unconfirmed: (day) => `O horário de ${day} não foi publicado. Horário habitual:`,

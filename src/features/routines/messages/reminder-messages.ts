@@ -14,6 +14,8 @@ export const reminderMessages = defineMessages({
     cancelled: 'Reminder cancelled',
     moved: (time: string) => `Changed: it was at ${time}`,
     removed: 'No longer in the timetable',
+    unconfirmed: 'Estimate: the day’s timetable is not published',
+    dismiss: 'Dismiss',
   },
   pt: {
     remindMe: (time) => `Lembrar do trem das ${time}`,
@@ -28,5 +30,7 @@ export const reminderMessages = defineMessages({
     cancelled: 'Lembrete cancelado',
     moved: (time) => `Mudou: era às ${time}`,
     removed: 'Saiu dos horários',
+    unconfirmed: 'Estimativa: o horário do dia não foi publicado',
+    dismiss: 'Dispensar',
   },
 });

@@ -27,7 +27,7 @@ import {
   listReminderOffsets,
   type ReminderDeparture,
 } from '../../domain/departure-reminder';
-import { formatDay, formatRoute } from '../../domain/format-route';
+import { formatDay, formatRoute } from '../../domain/format';
 import { reminderMessages } from '../../messages/reminder-messages';
 import { useCancelReminder, useFindReminder } from '../hooks/use-departure-reminders';
 import { useNotificationPrompt } from '../hooks/use-notification-prompt';
@@ -106,7 +106,7 @@ export function ReminderDialog({ departure, onClose }: ReminderDialogProps): Rea
           title={messages.cancelReminder}
           onPress={() => {
             onClose();
-            cancelReminder(current);
+            void cancelReminder(current);
           }}
         />
       )}

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { commonMessages } from '@/core/i18n/common-messages';
+import { useDeleteRecord } from '@/core/forms/use-delete-record';
 import { useMessages } from '@/core/i18n/use-messages';
-import { useNotices } from '@/core/notices/use-notices';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
 import {
@@ -27,13 +26,7 @@ export function useFindReminder(): (departure: ReminderDeparture) => CheckedRemi
 }
 
 /** Returns a function that cancels a reminder and offers to undo that. */
-export function useCancelReminder(): (reminder: DepartureReminder) => void {
-  const { save, remove } = useReminderStores().departureReminderStore.getState();
-  const { showMessage, showError } = useNotices();
-  const messages = useMessages(reminderMessages);
-  const { undo } = useMessages(commonMessages);
-  return (reminder) => {
-    const action = { title: undo, onPress: () => void save(reminder).orTee(showError) };
-    void remove(reminder.id).match(() => showMessage(messages.cancelled, action), showError);
-  };
+export function useCancelReminder(): (reminder: DepartureReminder) => Promise<boolean> {
+  const { departureReminderStore } = useReminderStores();
+  return useDeleteRecord(departureReminderStore, useMessages(reminderMessages).cancelled);
 }

@@ -1,18 +1,20 @@
 import { commonMessages } from '@/core/i18n/common-messages';
 import { formatWeekday } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
-import { formatDayMonth, type LocalDate } from '@/core/time/time';
+import {
+  countDaysBetween,
+  formatDayMonth,
+  getLocalDate,
+  type Instant,
+  type LocalDate,
+} from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import type { TrainRoute } from './trains';
 
 /** Accepts a stored `stationId` that has left the data. */
-export function formatStationName(
-  data: TransitData,
-  stationId: string,
-  language: Language,
-): string {
+function formatStationName(data: TransitData, stationId: string, language: Language): string {
   return data.stationsById.get(stationId)?.name ?? notificationMessages[language].unknownStation;
 }
 
@@ -25,7 +27,28 @@ export function formatRoute(data: TransitData, route: TrainRoute, language: Lang
   return `${origin}, ${commonMessages[language].towards} ${terminus}`;
 }
 
+/** Like `formatRoute`, without the arrow, which screen readers read as a symbol's name. */
+export function formatSpokenRoute(
+  data: TransitData,
+  route: TrainRoute,
+  language: Language,
+): string {
+  return toSpokenText(formatRoute(data, route, language), language);
+}
+
+export function toSpokenText(text: string, language: Language): string {
+  return text.replaceAll('→', notificationMessages[language].spokenArrow);
+}
+
 /** Formats as `Tuesday 12/01`. */
 export function formatDay(date: LocalDate, language: Language): string {
   return `${formatWeekday(date, language)} ${formatDayMonth(date)}`;
+}
+
+/** Formats as `today`, `tomorrow` or `Thursday 14/01`. */
+export function formatRelativeDay(instant: Instant, now: Instant, language: Language): string {
+  const date = getLocalDate(instant);
+  const { today, tomorrow } = commonMessages[language];
+  const name = [today, tomorrow][countDaysBetween(getLocalDate(now), date)];
+  return name?.toLowerCase() ?? formatDay(date, language);
 }

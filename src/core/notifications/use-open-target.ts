@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import type { NotificationTarget } from '@/core/devices/notification-scheduler';
+import { useOpenWebPage } from '@/core/navigation/use-open-web-page';
+
+/** Returns a function that opens the screen or the web page that a notification points to. */
+export function useOpenTarget(): (target: NotificationTarget) => void {
+  const openWebPage = useOpenWebPage();
+  return (target) => {
+    if (target.type === 'route') router.navigate(target.href);
+    else openWebPage(target.url);
+  };
+}
