@@ -21,7 +21,7 @@ const MAX_ZOOM = 14.5;
 const MAX_FIT_ZOOM = 12.6;
 /** Room for the labels beside the outermost stations, in points. */
 const HORIZONTAL_MARGIN = 76;
-const VERTICAL_MARGIN = 18;
+const VERTICAL_MARGINS = { wide: 32, tall: 18 } as const;
 const MIN_FIT_SIZE = 40;
 /** How far the centre can be panned beyond a region's stations. */
 const PAN_MARGIN_DEGREES = 0.08;
@@ -30,6 +30,12 @@ export function getBounds(points: readonly Coordinates[]): MapBounds {
   const lons = points.map((point) => point.lon);
   const lats = points.map((point) => point.lat);
   return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+}
+
+/** A wide subject reaches the screen's sides, so its labels go above and below it. */
+export function getShape(points: readonly Coordinates[]): 'wide' | 'tall' {
+  const [west, south, east, north] = getBounds(points);
+  return east - west > north - south ? 'wide' : 'tall';
 }
 
 function listRegionStations(data: TransitData, region: string): Coordinates[] {
@@ -72,7 +78,7 @@ export function fitCamera(points: readonly Coordinates[], viewport: MapViewport)
   const southEast = projectToWorld({ lon: east, lat: south });
   const visibleHeight = viewport.height - viewport.coveredTop - viewport.coveredBottom;
   const fitWidth = Math.max(viewport.width - 2 * HORIZONTAL_MARGIN, MIN_FIT_SIZE);
-  const fitHeight = Math.max(visibleHeight - 2 * VERTICAL_MARGIN, MIN_FIT_SIZE);
+  const fitHeight = Math.max(visibleHeight - 2 * VERTICAL_MARGINS[getShape(points)], MIN_FIT_SIZE);
   const worldSize = Math.min(
     fitWidth / (southEast.x - northWest.x),
     fitHeight / (southEast.y - northWest.y),

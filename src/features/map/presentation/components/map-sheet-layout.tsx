@@ -139,7 +139,7 @@ export function MapSheetLayout({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView testID="sheet-content">
             <View style={[styles.content, { paddingBottom: sheetInset + spacing.xl }]}>
               {children}
             </View>

@@ -20,6 +20,13 @@ const AREA_LAYOUT: SymbolLayout = {
   'text-variable-anchor': ['center', 'left', 'right', 'top', 'bottom'],
 };
 
+const CORNER_ANCHORS = ['top-left', 'bottom-right', 'bottom-left', 'top-right'] as const;
+/** Tried in order. An anchor names the side of the label that touches the station. */
+const STATION_ANCHORS = {
+  tall: ['left', 'right', 'bottom', 'top', ...CORNER_ANCHORS],
+  wide: ['bottom', 'top', 'right', 'left', ...CORNER_ANCHORS],
+} as const;
+
 const STATION_LAYOUT: SymbolLayout = {
   'text-field': ['get', 'label'],
   'text-font': [MAP_FONTS.bold],
@@ -27,16 +34,6 @@ const STATION_LAYOUT: SymbolLayout = {
   'text-justify': 'auto',
   'text-padding': 1,
   'text-radial-offset': 0.95,
-  'text-variable-anchor': [
-    'left',
-    'right',
-    'bottom',
-    'top',
-    'top-left',
-    'bottom-right',
-    'bottom-left',
-    'top-right',
-  ],
   'symbol-sort-key': ['-', 0, ['get', 'lineCount']],
 };
 
@@ -61,9 +58,16 @@ const TRACK_CLEARANCE_LAYER: SymbolLayerSpecification = {
 };
 
 /** In rising priority: where two labels collide, the later layer's stays. */
-export function buildLabelLayers(colors: MapColors): SymbolLayerSpecification[] {
+export function buildLabelLayers(
+  colors: MapColors,
+  subjectShape: 'wide' | 'tall',
+): SymbolLayerSpecification[] {
   const halo: SymbolPaint = { 'text-halo-color': colors.land, 'text-halo-width': 1.6 };
   const areaPaint: SymbolPaint = { ...halo, 'text-color': colors.areaLabel };
+  const stationLayout: SymbolLayout = {
+    ...STATION_LAYOUT,
+    'text-variable-anchor': [...STATION_ANCHORS[subjectShape]],
+  };
   const stationLabel = {
     type: 'symbol',
     source: SOURCE_IDS.stations,
@@ -120,19 +124,19 @@ export function buildLabelLayers(colors: MapColors): SymbolLayerSpecification[] 
       id: 'minor-station-labels',
       filter: filterByRank('minor'),
       minzoom: 10.8,
-      layout: { ...STATION_LAYOUT, 'text-font': [MAP_FONTS.regular], 'text-size': 12 },
+      layout: { ...stationLayout, 'text-font': [MAP_FONTS.regular], 'text-size': 12 },
     },
     {
       ...stationLabel,
       id: 'major-station-labels',
       filter: filterByRank('major'),
-      layout: { ...STATION_LAYOUT, 'text-size': 12 },
+      layout: { ...stationLayout, 'text-size': 12 },
     },
     {
       ...stationLabel,
       id: 'focus-station-labels',
       filter: filterByRank('focus'),
-      layout: { ...STATION_LAYOUT, 'text-size': rampByZoom(13, 14.5), 'text-allow-overlap': true },
+      layout: { ...stationLayout, 'text-size': rampByZoom(13, 14.5), 'text-allow-overlap': true },
     },
     TRACK_CLEARANCE_LAYER,
   ];

@@ -7,6 +7,7 @@ import type { Theme } from '@/core/theme/use-theme';
 import type { Line } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
+import { getShape, listFramedPoints } from '../../domain/map-camera';
 import {
   buildStationFeatures,
   buildTrackFeatures,
@@ -52,6 +53,7 @@ export function buildMapStyle(
     return { version: 8, sources: networkSources, layers: [land, ...networkLayers] };
   }
 
+  const subjectShape = getShape(listFramedPoints(data, focus, undefined));
   return {
     version: 8,
     glyphs: assetUrls.glyphs,
@@ -61,7 +63,12 @@ export function buildMapStyle(
       [SOURCE_IDS.landmarks]: { type: 'geojson', data: getLandmarkFeatures(data) },
       [SOURCE_IDS.neighbourhoods]: { type: 'geojson', data: getNeighbourhoodFeatures(data) },
     },
-    layers: [land, ...buildTerrainLayers(colors), ...networkLayers, ...buildLabelLayers(colors)],
+    layers: [
+      land,
+      ...buildTerrainLayers(colors),
+      ...networkLayers,
+      ...buildLabelLayers(colors, subjectShape),
+    ],
   };
 }
 
