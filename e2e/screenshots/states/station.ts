@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import type { Language } from '@/core/i18n/messages';
+import { stationDetailMessages } from '@/features/station-detail/messages';
+
+import { scrollSheetTo } from '../../support/sheet';
+import type { ScreenState } from '../screen-state';
+
+const WEEKDAY = '2027-01-12T07:19';
+
+function showSection(
+  section: 'timetable' | 'connections' | 'accessibility' | 'nearby' | 'about',
+): (page: Page, language: Language) => Promise<void> {
+  return (page, language) =>
+    scrollSheetTo(page, language, stationDetailMessages[language][section]);
+}
+
+function createState(
+  name: string,
+  stationId: string,
+  now: string,
+  section?: Parameters<typeof showSection>[0],
+): ScreenState {
+  return {
+    name: `station-${name}`,
+    href: `/station/${stationId}`,
+    simulation: { now },
+    prepare: section && showSection(section),
+  };
+}
+
+export const states: readonly ScreenState[] = [
+  createState('interchange', 'parangaba', WEEKDAY),
+  createState('long-name', 'juscelino-kubitschek', WEEKDAY),
+  createState('terminus', 'chico-da-silva', WEEKDAY),
+  createState('timetable', 'parangaba', WEEKDAY, 'timetable'),
+  createState('timetable-last-train', 'campo-dos-velhos', '2027-01-12T21:50', 'timetable'),
+  createState('timetable-closed', 'aeroporto', '2027-01-16T10:00', 'timetable'),
+  createState('timetable-holiday', 'benfica', '2027-04-21T10:00', 'timetable'),
+  createState('timetable-expired', 'benfica', '2028-01-11T10:00', 'timetable'),
+  createState('connections', 'parangaba', WEEKDAY, 'connections'),
+  createState('accessibility', 'maracanau', WEEKDAY, 'accessibility'),
+  createState('nearby', 'benfica', WEEKDAY, 'nearby'),
+  createState('about', 'crato', WEEKDAY, 'about'),
+  createState('unknown', 'removed', WEEKDAY),
+];
