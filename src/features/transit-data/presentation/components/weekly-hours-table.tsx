@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getItem } from '@/core/collections';
 import { AppText } from '@/core/components/app-text';
 import { SentenceView } from '@/core/components/sentence-view';
 import { Column, Row } from '@/core/components/stack';
+import { formatSpokenWeekdays } from '@/core/forms/format-weekdays';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { capitalizeText, formatList } from '@/core/i18n/format';
 import { defineMessages, type Language } from '@/core/i18n/messages';
@@ -16,31 +16,22 @@ import type { TimeWindow, WeeklyHours } from '../../domain/rules';
 
 const hoursMessages = defineMessages({
   en: {
-    dayRange: (firstDay: string, lastDay: string) => `${firstDay} to ${lastDay}`,
     timeRange: (from: string, to: string) => `${from} to ${to}`,
     untilClosing: (from: string) => `${from} to closing`,
   },
   pt: {
-    dayRange: (firstDay, lastDay) => `${firstDay} a ${lastDay}`,
     timeRange: (from, to) => `${from} às ${to}`,
     untilClosing: (from) => `${from} até fechar`,
   },
 });
 
-const MIN_RANGE_DAY_COUNT = 3;
-
 const styles = StyleSheet.create({ column: { flex: 1 } });
 
 function formatDays(weekdays: readonly number[], language: Language): string {
-  const days = [...weekdays].sort((a, b) => a - b);
-  const names = days.map((day) => getItem(commonMessages[language].weekdays, day));
-  const isRange =
-    days.length >= MIN_RANGE_DAY_COUNT && days.every((day, index) => day - index === days[0]);
-  return capitalizeText(
-    isRange
-      ? hoursMessages[language].dayRange(getItem(names, 0), getItem(names, names.length - 1))
-      : formatList(names, language),
+  const flags = commonMessages[language].weekdays.map((_name, weekday) =>
+    weekdays.includes(weekday),
   );
+  return capitalizeText(formatSpokenWeekdays(flags, language));
 }
 
 function formatWindow({ from, to }: TimeWindow, language: Language): string {

@@ -49,7 +49,12 @@ export function OnboardingScreen(): ReactElement {
 
   // The key resets the scroll position for each step.
   return (
-    <Page key={step} leading={isWelcome ? <View /> : navigation} trailing={skipButton} footer={footer}>
+    <Page
+      key={step}
+      leading={isWelcome ? <View /> : navigation}
+      trailing={skipButton}
+      footer={footer}
+    >
       <Column gap="lg">
         <StepHeading step={step} />
         <StepContent step={step} answers={answers} onAnswer={advance} />

@@ -1,0 +1,1 @@
+export { OpenSourceScreen as default } from '@/features/settings/presentation/screens/open-source-screen';
