@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000002-8d627d2a
-rules: 000002-d15087e0
+timetable: 000003-e870d464
+rules: 000003-e6dd21e8

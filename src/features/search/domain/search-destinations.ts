@@ -4,7 +4,13 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 import { type Destination, getStationOrPlace } from './destination';
 import { matchWords, MAX_TYPO_COUNT } from './match-words';
 import { getSearchIndex, type SearchEntry, type SearchIndex } from './search-index';
-import { createWord, removeStopWords, type SearchWord, splitWords } from './search-words';
+import {
+  createWord,
+  joinSpellings,
+  removeStopWords,
+  type SearchWord,
+  splitWords,
+} from './search-words';
 
 export interface SearchOptions {
   /** The rider's region, which comes first among equally good matches. */
@@ -56,7 +62,7 @@ function findCandidates(
   query: readonly SearchWord[],
   { shouldExcludePlaces = false }: SearchOptions,
 ): Candidate[] {
-  const joinedQuery = [createWord(query.map(({ spelling }) => spelling).join(''))];
+  const joinedQuery = [createWord(joinSpellings(query))];
   const queries = query.length > 1 ? [query, joinedQuery] : [query];
   for (let maxTypoCount = 0; maxTypoCount <= MAX_TYPO_COUNT; maxTypoCount++) {
     for (const words of queries) {

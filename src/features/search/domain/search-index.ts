@@ -5,7 +5,13 @@ import { getLine, type TransitData } from '@/features/transit-data/domain/transi
 
 import { type Destination, findNearestStation, getStationOrPlace } from './destination';
 import { getKeywordText } from './search-keywords';
-import { createWord, removeStopWords, type SearchWord, splitWords } from './search-words';
+import {
+  createWord,
+  joinSpellings,
+  removeStopWords,
+  type SearchWord,
+  splitWords,
+} from './search-words';
 
 export interface SearchEntry {
   readonly destination: Destination;
@@ -15,11 +21,12 @@ export interface SearchEntry {
 }
 
 /**
- * `name`: the words of the name and aliases. `keyword`: the kind, synonyms and translations.
- * `area`: the city, neighbourhood or address, and lines. `sound` covers the first two, and
- * `areaSound` the last.
+ * - `name`: the words of the name and aliases.
+ * - `keyword`: the kind, synonyms, translations, and each name without its spaces.
+ * - `area`: the city, the neighbourhood or address, and the lines.
+ * - `sound`: the sounds of `name` and `keyword`. `areaSound`: those of `area`.
  */
-export const SEARCH_FIELDS = ['name', 'keyword', 'area', 'sound', 'areaSound'] as const;
+const SEARCH_FIELDS = ['name', 'keyword', 'area', 'sound', 'areaSound'] as const;
 export type SearchField = (typeof SEARCH_FIELDS)[number];
 
 /** `id` is the entry's index. Each field is its terms, separated by spaces. */
@@ -84,7 +91,10 @@ export function buildSearchIndex(data: TransitData): SearchIndex {
     engine.add({
       id,
       name: joinTerms(nameWords.map(({ spelling }) => spelling)),
-      keyword: joinTerms(keywords.map(({ spelling }) => spelling)),
+      keyword: joinTerms([
+        ...keywords.map(({ spelling }) => spelling),
+        ...names.map(joinSpellings),
+      ]),
       area: joinTerms(areaWords.map(({ spelling }) => spelling)),
       sound: joinTerms([
         ...[...nameWords, ...keywords].map(({ sound }) => sound),

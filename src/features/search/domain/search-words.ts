@@ -70,3 +70,7 @@ export function removeStopWords(words: readonly SearchWord[]): readonly SearchWo
   const contentWords = words.filter(({ spelling }) => !STOP_WORDS.has(spelling));
   return contentWords.length > 0 ? contentWords : words;
 }
+
+export function joinSpellings(words: readonly SearchWord[]): string {
+  return words.map(({ spelling }) => spelling).join('');
+}
