@@ -7,8 +7,19 @@ import { openPreview, test } from '../support/preview';
 import { listScreenStates } from './screen-state';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-/** Time for the sheet's spring and the map's labels to settle. */
-const ANIMATION_DURATION_MS = 1200;
+const CAPTURE_INTERVAL_MS = 700;
+const MAX_CAPTURE_COUNT = 12;
+
+/** Captures until two pictures are equal, which is when the sheet and the map have settled. */
+async function captureStableScreen(page, filePath) {
+  let previousImage;
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    const image = await page.screenshot({ path: filePath });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+  }
+}
 
 for (const state of listScreenStates()) {
   test(state.name, async ({ page }, { project }) => {
@@ -19,8 +30,7 @@ for (const state of listScreenStates()) {
     });
     await state.prepare?.(page, language);
     await page.waitForLoadState('networkidle');
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${state.name}.png`) });
+    await captureStableScreen(page, path.join(OUTPUT_DIRECTORY, project.name, `${state.name}.png`));
 
     expect(await listAccessibilityProblems(page)).toEqual([]);
   });

@@ -30,7 +30,7 @@ export default defineConfig({
   outputDir: '../../test-results/screenshots',
   projects: VARIANTS.map(({ name, viewport, colorScheme, ...variant }) => ({
     name,
-    use: { viewport, colorScheme },
+    use: { viewport, colorScheme, reducedMotion: 'reduce' },
     metadata: variant satisfies ScreenVariant,
   })),
 });

@@ -40,15 +40,15 @@ function DepartureRow({ direction }: { readonly direction: StationDirection }): 
   return (
     <SentenceView label={[lineName, `${towards} ${terminusName}`, ...spokenParts].join(', ')}>
       <Row stacksOnLargeText style={styles.row}>
-        <Column isFlexible>
-          <Row>
-            <LineBadge lineId={direction.lineId} />
+        <Row gap="md" isFlexible wraps={isLargeText}>
+          <LineBadge lineId={direction.lineId} />
+          <Column isFlexible>
             <AppText variant="caption" tone="secondaryText">
               {towards}
             </AppText>
-          </Row>
-          <AppText weight="medium">{terminusName}</AppText>
-        </Column>
+            <AppText weight="medium">{terminusName}</AppText>
+          </Column>
+        </Row>
         <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
           {departure !== undefined && <Countdown at={departure.at} />}
           <AppText variant="caption" tone="secondaryText">

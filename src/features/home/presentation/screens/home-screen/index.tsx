@@ -50,11 +50,9 @@ export function HomeScreen(): ReactElement {
         {!isTravelling && <InterruptionCard station={firstEntry?.station} />}
         {isCardFirst && <TripOrCommuteCard />}
         <HomeWorkButtons />
-        <Column>
-          {riderStations.map((entry) => (
-            <StationBlock key={entry.station.id} entry={entry} />
-          ))}
-        </Column>
+        {riderStations.map((entry) => (
+          <StationBlock key={entry.station.id} entry={entry} />
+        ))}
         {firstEntry?.reason !== 'nearest' && (
           <StationPrompt hasStation={firstEntry !== undefined} />
         )}
