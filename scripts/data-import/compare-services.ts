@@ -21,6 +21,10 @@ function describeTrips(patterns: readonly ServicePattern[]): string {
   return `${startTimes.length} ${startTimes.length === 1 ? 'trip' : 'trips'}, ${first} to ${last}`;
 }
 
+function losesManyTrips(oldCount: number, newCount: number): boolean {
+  return oldCount > 0 && oldCount - newCount >= oldCount * SUSPICIOUS_LOSS_RATIO;
+}
+
 /** Returns a line of text such as `sul: 106 trips, 05:30 to 23:00 (unchanged)`. */
 export function describeLineChange(
   lineId: string,
@@ -37,7 +41,8 @@ export function describeLineChange(
     addedCount + removedCount === 0
       ? 'unchanged'
       : `${addedCount} added, ${removedCount} removed; was ${describeTrips(oldLinePatterns)}`;
-  return `${lineId}: ${describeTrips(newLinePatterns)} (${change})`;
+  const warning = losesManyTrips(oldKeys.size, newKeys.size) ? ' Warning: far fewer trips.' : '';
+  return `${lineId}: ${describeTrips(newLinePatterns)} (${change})${warning}`;
 }
 
 /** Lists the losses that suggest a faulty feed, or the feed of another kind of day. */
@@ -55,9 +60,7 @@ export function listSuspiciousLosses(
     }
   }
   const oldCount = listTripKeys(oldPatterns).length;
-  const lostCount = oldCount - listTripKeys(newPatterns).length;
-  if (lostCount > 0 && lostCount >= oldCount * SUSPICIOUS_LOSS_RATIO) {
-    losses.add(`${lostCount} of the ${oldCount} trips`);
-  }
+  const newCount = listTripKeys(newPatterns).length;
+  if (losesManyTrips(oldCount, newCount)) losses.add(`${oldCount - newCount} of the ${oldCount} trips`);
   return [...losses];
 }
