@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000003-e870d464
-rules: 000003-e6dd21e8
+timetable: 000004-52531102
+rules: 000004-dcb6c064

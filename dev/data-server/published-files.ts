@@ -49,12 +49,12 @@ export function createNewOperationFiles(today: LocalDate): PublishedFiles {
 /** Moves every train `RETIMED_DELAY_MINUTES` later. */
 export function createRetimedFiles(): PublishedFiles {
   const timetable = timetableFileSchema.parse(timetableJson);
-  const delayTimes = (times: number[]): number[] =>
-    times.map((seconds) => seconds + RETIMED_DELAY_MINUTES * MINUTE_SECONDS);
   const patterns = timetable.patterns.map((pattern) => ({
     ...pattern,
-    departures: pattern.departures.map(delayTimes),
-    arrivals: pattern.arrivals?.map(delayTimes),
+    timings: pattern.timings.map((timing) => ({
+      ...timing,
+      startTimes: timing.startTimes.map((time) => time + RETIMED_DELAY_MINUTES * MINUTE_SECONDS),
+    })),
   }));
   return serializeFiles(
     { ...timetable, version: RETIMED_VERSION, patterns },

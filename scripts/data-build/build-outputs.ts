@@ -3,12 +3,13 @@ import path from 'node:path';
 import { stringify } from 'yaml';
 
 import { z } from '@/core/validation/zod';
-import { FORMAT_VERSION, versionSchema } from '@/features/transit-data/data/field-schemas';
+import { FORMAT_VERSION, versionSchema } from '@/features/transit-data/data/field-guards';
 import { parseTransitData } from '@/features/transit-data/data/parse-published-files';
 
 import { buildRules } from './build-rules';
 import { buildTimetable } from './build-timetable';
 import { DataError } from './data-error';
+import { encodeTimetable } from './encode-timetable';
 import { readNetwork } from './read-network';
 import { listServiceIds, readService } from './service-file';
 import { deriveVersion } from './versions';
@@ -28,7 +29,7 @@ export function buildOutputs(projectDirectory: string): Record<string, string> {
 
   const timetable = {
     formatVersion: FORMAT_VERSION,
-    ...buildTimetable(dataDirectory, network, services),
+    ...encodeTimetable(buildTimetable(dataDirectory, network, services)),
   };
   const timetableVersion = deriveVersion(previousVersions.timetable, timetable);
   const rules = {

@@ -1,15 +1,14 @@
 import { z } from '@/core/validation/zod';
+import type { RulesFile } from '@/features/transit-data/data/rules-schema';
+import { PAYMENT_METHODS } from '@/features/transit-data/domain/rules';
+
 import {
   centsSchema,
+  checkDistinct,
+  createReferenceSchema,
   dateSchema,
   httpsUrlSchema,
   idSchema,
-} from '@/features/transit-data/data/field-schemas';
-import { paymentMethodSchema, type RulesFile } from '@/features/transit-data/data/rules-schema';
-
-import {
-  checkDistinct,
-  createReferenceSchema,
   sourceSchema,
   translationsSchema,
   weeklyHoursSchema,
@@ -92,7 +91,7 @@ function readFares(dataDirectory: string, network: Network): RulesFile['fares'] 
   const fareSchema = z.strictObject({
     fullCents: centsSchema,
     halfCents: centsSchema,
-    paymentMethods: z.array(paymentMethodSchema),
+    paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
     maxChangeCents: z.optional(centsSchema),
     note: z.optional(translationsSchema),
     source: network.sourceIdSchema,

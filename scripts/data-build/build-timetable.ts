@@ -1,19 +1,18 @@
 import { getItem } from '@/core/collections';
 import { z } from '@/core/validation/zod';
-import { centsSchema, idSchema, textSchema } from '@/features/transit-data/data/field-schemas';
-import {
-  type PatternRecord,
-  type TimetableFile,
-  transferMinutesSchema,
-} from '@/features/transit-data/data/timetable-schema';
+import { isTransferMinutes } from '@/features/transit-data/data/field-guards';
 import { PLACE_CATEGORIES, PLACE_KINDS } from '@/features/transit-data/domain/timetable';
 
 import { readBikeRules } from './build-rules';
+import type { TimetableFacts } from './encode-timetable';
 import {
+  centsSchema,
   checkDistinct,
   createReferenceSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
+  textSchema,
   translationsSchema,
   WEEKDAY_NAMES,
 } from './maintained-fields';
@@ -21,7 +20,6 @@ import type { Network } from './read-network';
 import type { Service, ServicePattern } from './service-file';
 import { readYamlFile } from './yaml-file';
 
-export type TimetableContent = Omit<TimetableFile, 'formatVersion' | 'version'>;
 type Aliases = Readonly<Record<string, string[]>>;
 
 const pointSchema = z.strictObject({ name: textSchema, lat: latitudeSchema, lon: longitudeSchema });
@@ -34,34 +32,7 @@ const placeSchema = z.extend(pointSchema, {
   osm: z.optional(textSchema),
 });
 
-function buildPointColumns(
-  points: Readonly<Record<string, z.output<typeof pointSchema>>>,
-): TimetableFile['bikeStations'] {
-  const records = Object.values(points);
-  return {
-    ids: Object.keys(points),
-    names: records.map((point) => point.name),
-    lats: records.map((point) => point.lat),
-    lons: records.map((point) => point.lon),
-  };
-}
-
-function buildPlaceColumns(
-  places: Readonly<Record<string, z.output<typeof placeSchema>>>,
-  aliases: Aliases,
-): TimetableFile['places'] {
-  const records = Object.values(places);
-  return {
-    ...buildPointColumns(places),
-    aliases: Object.keys(places).map((id) => aliases[id] ?? []),
-    categories: records.map((place) => place.category),
-    kinds: records.map((place) => place.kind),
-    neighbourhoods: records.map((place) => place.neighbourhood),
-    cities: records.map((place) => place.city),
-  };
-}
-
-function buildStations(network: Network, aliases: Aliases): TimetableFile['stations'] {
+function buildStations(network: Network, aliases: Aliases): TimetableFacts['stations'] {
   return Object.entries(network.stations).map(([id, station]) => {
     const { otherNames, platforms, accessibility, ...fields } = station;
     const positions = platforms.map(({ lat, lon }) => ({ lat, lon }));
@@ -84,7 +55,7 @@ function buildStations(network: Network, aliases: Aliases): TimetableFile['stati
   });
 }
 
-function buildLines(dataDirectory: string, network: Network): TimetableFile['lines'] {
+function buildLines(dataDirectory: string, network: Network): TimetableFacts['lines'] {
   const trackSchema = z.array(z.tuple([longitudeSchema, latitudeSchema])).check(z.minLength(2));
   const { tracks } = readYamlFile(
     dataDirectory,
@@ -101,24 +72,23 @@ function buildLines(dataDirectory: string, network: Network): TimetableFile['lin
   });
 }
 
-function buildPattern(serviceId: string, pattern: ServicePattern): PatternRecord {
-  const trips = Object.entries(pattern.trips).sort(
-    ([, a], [, b]) => getItem(a, 0).departure - getItem(b, 0).departure,
-  );
-  const rows = trips.map(([, stopTimes]) => stopTimes);
-  const hasDwell = rows.flat().some(({ arrival, departure }) => arrival !== departure);
+function buildPattern(
+  serviceId: string,
+  pattern: ServicePattern,
+): TimetableFacts['patterns'][number] {
   return {
     serviceId,
     lineId: pattern.line,
     directionId: pattern.direction,
     stationIds: pattern.stations,
-    tripIds: trips.map(([tripId]) => `${serviceId}/${tripId}`),
-    departures: rows.map((row) => row.map((stopTime) => stopTime.departure)),
-    arrivals: hasDwell ? rows.map((row) => row.map((stopTime) => stopTime.arrival)) : undefined,
+    trips: Object.values(pattern.trips).map((stopTimes) => ({
+      arrivals: stopTimes.map((stopTime) => stopTime.arrival),
+      departures: stopTimes.map((stopTime) => stopTime.departure),
+    })),
   };
 }
 
-function readIntegrations(dataDirectory: string, network: Network): TimetableFile['integrations'] {
+function readIntegrations(dataDirectory: string, network: Network): TimetableFacts['integrations'] {
   const endSchema = z
     .strictObject({ line: network.lineIdSchema, station: network.stationIdSchema })
     .check(
@@ -132,7 +102,7 @@ function readIntegrations(dataDirectory: string, network: Network): TimetableFil
       z.strictObject({
         from: endSchema,
         to: endSchema,
-        minutes: transferMinutesSchema,
+        minutes: z.custom<number>(isTransferMinutes, 'expected whole minutes, up to 60'),
         priceCents: centsSchema,
         source: network.sourceIdSchema,
       }),
@@ -155,7 +125,7 @@ export function buildTimetable(
   dataDirectory: string,
   network: Network,
   services: Readonly<Record<string, Service>>,
-): TimetableContent {
+): TimetableFacts {
   const source = network.sourceIdSchema;
   const placeFile = readYamlFile(
     dataDirectory,
@@ -198,9 +168,13 @@ export function buildTimetable(
       patterns.map((pattern) => buildPattern(serviceId, pattern)),
     ),
     integrations: readIntegrations(dataDirectory, network),
-    places: buildPlaceColumns(placeFile.places, aliases.places),
+    places: Object.entries(placeFile.places).map(([id, place]) => ({
+      id,
+      ...place,
+      aliases: aliases.places[id] ?? [],
+    })),
     placeSource: placeFile.source,
-    bikeStations: buildPointColumns(bikeFile.stations),
+    bikeStations: Object.entries(bikeFile.stations).map(([id, station]) => ({ id, ...station })),
     bikeStationSource: bikeFile.source,
     bikeRules: readBikeRules(dataDirectory, network),
     credits,

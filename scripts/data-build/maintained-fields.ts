@@ -1,14 +1,28 @@
 import { parseClockTime } from '@/core/time/time';
 import { z } from '@/core/validation/zod';
 import {
-  checkedAtSchema,
-  httpsUrlSchema,
-  textSchema,
-} from '@/features/transit-data/data/field-schemas';
+  isCents,
+  isDate,
+  isDateOrMonth,
+  isId,
+  isLink,
+  isText,
+  MAX_TEXT_LENGTH,
+} from '@/features/transit-data/data/field-guards';
 
 /** Indexed like `getWeekday`. */
 export const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 const WINDOW_PATTERN = /^([01]\d|2[0-4]):[0-5]\d-(([01]\d|2[0-4]):[0-5]\d|close)$/;
+
+export const idSchema = z
+  .string()
+  .check(z.refine(isId, 'expected lowercase letters, digits and hyphens'));
+export const textSchema = z
+  .string()
+  .check(z.trim(), z.refine(isText, `expected 1 to ${MAX_TEXT_LENGTH} characters`));
+export const dateSchema = z.custom<string>(isDate, 'expected a date as YYYY-MM-DD');
+export const centsSchema = z.custom<number>(isCents, 'expected whole cents, such as 360');
+export const httpsUrlSchema = z.custom<string>(isLink, 'expected an https URL');
 
 // Every object is strict: a misspelled optional field would otherwise be dropped in silence.
 export const translationsSchema = z.strictObject({ pt: textSchema, en: textSchema });
@@ -16,7 +30,7 @@ export const translationsSchema = z.strictObject({ pt: textSchema, en: textSchem
 export const sourceSchema = z.strictObject({
   label: textSchema,
   url: z.optional(httpsUrlSchema),
-  checkedAt: checkedAtSchema,
+  checkedAt: z.custom<string>(isDateOrMonth, 'expected YYYY-MM-DD or YYYY-MM'),
   isEstimate: z._default(z.boolean(), false),
 });
 

@@ -1,24 +1,22 @@
 import { z } from '@/core/validation/zod';
-import { colorSchema, idSchema, textSchema } from '@/features/transit-data/data/field-schemas';
-import {
-  availabilitySchema,
-  lineModeSchema,
-  yearSchema,
-} from '@/features/transit-data/data/timetable-schema';
+import { isColor, isYear } from '@/features/transit-data/data/field-guards';
 import type { SourceRef } from '@/features/transit-data/domain/source-ref';
+import { AVAILABILITIES, LINE_MODES } from '@/features/transit-data/domain/timetable';
 
 import {
   checkDistinct,
   createLookupSchema,
   createReferenceSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
   sourceSchema,
+  textSchema,
   translationsSchema,
 } from './maintained-fields';
 import { readYamlFile } from './yaml-file';
 
-const gtfsIdSchema = z.coerce.string<string | number>();
+const gtfsIdSchema = z.pipe(z.union([z.int(), textSchema]), z.transform(String));
 
 const stationSchema = z.strictObject({
   name: textSchema,
@@ -32,19 +30,19 @@ const stationSchema = z.strictObject({
 });
 
 const accessibilitySchema = z.strictObject({
-  elevator: availabilitySchema,
-  ramp: availabilitySchema,
-  lift: availabilitySchema,
-  year: yearSchema,
+  elevator: z.enum(AVAILABILITIES),
+  ramp: z.enum(AVAILABILITIES),
+  lift: z.enum(AVAILABILITIES),
+  year: z.custom<number>(isYear, 'expected a year'),
   helpNote: z.optional(translationsSchema),
 });
 
 const lineSchema = z.strictObject({
   name: textSchema,
   shortName: textSchema,
-  mode: lineModeSchema,
+  mode: z.enum(LINE_MODES),
   region: textSchema,
-  color: colorSchema,
+  color: z.custom<string>(isColor, "expected '#RRGGBB', in quotes"),
   gtfsRouteId: gtfsIdSchema,
 });
 

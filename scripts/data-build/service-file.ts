@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { z } from '@/core/validation/zod';
 import { followsLine } from '@/features/transit-data/data/consistency-checks';
-import { dateSchema, isId, textSchema } from '@/features/transit-data/data/field-schemas';
+import { isId } from '@/features/transit-data/data/field-guards';
 
 import { DataError } from './data-error';
-import { sourceSchema, WEEKDAY_NAMES } from './maintained-fields';
+import { dateSchema, sourceSchema, textSchema, WEEKDAY_NAMES } from './maintained-fields';
 import type { Network } from './read-network';
 import { findBackwardStopIndex, parseStopTime, type StopTime } from './stop-times';
 import { readYamlFile } from './yaml-file';

@@ -5,7 +5,7 @@ import {
   MINUTE_SECONDS,
   padTwoDigits,
 } from '@/core/time/time';
-import { MAX_DAY_SECONDS } from '@/features/transit-data/data/field-schemas';
+import { MAX_DAY_SECONDS } from '@/features/transit-data/data/field-guards';
 
 export interface StopTime {
   readonly arrival: DaySeconds;

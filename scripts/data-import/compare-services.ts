@@ -61,6 +61,7 @@ export function listSuspiciousLosses(
   }
   const oldCount = listTripKeys(oldPatterns).length;
   const newCount = listTripKeys(newPatterns).length;
-  if (losesManyTrips(oldCount, newCount)) losses.add(`${oldCount - newCount} of the ${oldCount} trips`);
+  if (losesManyTrips(oldCount, newCount))
+    losses.add(`${oldCount - newCount} of the ${oldCount} trips`);
   return [...losses];
 }

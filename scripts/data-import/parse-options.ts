@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { dateSchema, isId } from '@/features/transit-data/data/field-schemas';
+import { isDate, isId } from '@/features/transit-data/data/field-guards';
 
 import { DataError } from '../data-build/data-error';
 import type { ImportOptions } from './import-feed';
@@ -30,9 +30,9 @@ export function parseOptions(args: string[]): ImportOptions {
   if (!isId(values.service)) {
     throw createUsageError('--service', 'lowercase letters, digits and hyphens', values.service);
   }
-  const checkedAt = dateSchema.safeParse(values['checked-at']).data;
-  if (checkedAt === undefined) {
-    throw createUsageError('--checked-at', 'a date as YYYY-MM-DD', values['checked-at']);
+  const checkedAt = values['checked-at'];
+  if (!isDate(checkedAt)) {
+    throw createUsageError('--checked-at', 'a date as YYYY-MM-DD', checkedAt);
   }
   return { feedPath, serviceId: values.service, checkedAt, isForced: values.force };
 }

@@ -1,6 +1,6 @@
 import { getItem, groupItems } from '@/core/collections';
 import type { DaySeconds, LocalDate } from '@/core/time/time';
-import { dateSchema } from '@/features/transit-data/data/field-schemas';
+import { isDate } from '@/features/transit-data/data/field-guards';
 
 import type { Network } from '../data-build/read-network';
 import { findBackwardStopIndex, parseTime, type StopTime } from '../data-build/stop-times';
@@ -119,7 +119,7 @@ function readEndDate(archive: GtfsArchive, tripRows: readonly GtfsRow[]): LocalD
   if (calendarRow === undefined) throw firstRow.createError('service_id', 'is not in calendar.txt');
 
   const endDate = calendarRow.getValue('end_date').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  if (dateSchema.safeParse(endDate).success) return endDate;
+  if (isDate(endDate)) return endDate;
   throw calendarRow.createError('end_date', 'is not a date as YYYYMMDD');
 }
 
@@ -162,6 +162,7 @@ export function readFeed(archive: GtfsArchive, network: Network): Feed {
   const tripRows = archive.readTable('trips.txt', ['trip_id', 'route_id', 'service_id']);
   const stopRowsByTripId = groupStopRowsByTrip(archive, tripRows);
 
+  const tripIdsByStart = new Map<string, string>();
   const trips = tripRows.map((tripRow) => {
     const id = tripRow.getValue('trip_id');
     const lineId = resolveLineId(tripRow);
@@ -171,7 +172,13 @@ export function readFeed(archive: GtfsArchive, network: Network): Feed {
     const stationIds = rows.map(resolveStationId);
     const line = { id: lineId, stationIds: network.lines[lineId]?.stations ?? [] };
     const directionId = findDirection(rows, stationIds, line);
-    return { id, lineId, directionId, stationIds, stopTimes: readStopTimes(rows) };
+    const stopTimes = readStopTimes(rows);
+
+    const start = `${lineId} ${stationIds[0]} ${stationIds.at(-1)} ${stopTimes[0]?.departure}`;
+    const otherId = tripIdsByStart.get(start);
+    if (otherId !== undefined) throw tripRow.createError('trip_id', `duplicates trip ${otherId}`);
+    tripIdsByStart.set(start, id);
+    return { id, lineId, directionId, stationIds, stopTimes };
   });
   return { trips, endDate: readEndDate(archive, tripRows) };
 }

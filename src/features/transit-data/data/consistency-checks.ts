@@ -2,7 +2,8 @@ import { getItem } from '@/core/collections';
 
 import type { BikeRule, Rules } from '../domain/rules';
 import type { Timetable } from '../domain/timetable';
-import type { PatternRecord, TimetableFile } from './timetable-schema';
+import { MAX_DAY_SECONDS } from './field-guards';
+import type { TimetableFile, TripTiming } from './timetable-schema';
 
 /** Messages that name a field and its value. A consistent file yields none. */
 type Violations = Generator<string, void>;
@@ -41,44 +42,50 @@ export function followsLine(
   return matchCount === stationIds.length;
 }
 
-function* checkTripTimes(field: string, pattern: PatternRecord): Violations {
-  const { tripIds, stationIds, departures, arrivals } = pattern;
-  const hasExpectedShape = (rows: readonly number[][]): boolean =>
-    rows.length === tripIds.length && rows.every((row) => row.length === stationIds.length);
-  if (!hasExpectedShape(departures) || (arrivals !== undefined && !hasExpectedShape(arrivals))) {
-    yield `${field}: expected ${tripIds.length} rows of ${stationIds.length} times`;
-    return;
-  }
+function isTimingValid(timing: TripTiming, stationCount: number): boolean {
+  const { startTimes, departureOffsets, dwellTimes } = timing;
+  if (departureOffsets.length !== stationCount || departureOffsets[0] !== 0) return false;
+  const lastTime =
+    getItem(startTimes, startTimes.length - 1) + getItem(departureOffsets, stationCount - 1);
+  if (lastTime > MAX_DAY_SECONDS) return false;
+  if (dwellTimes === undefined) return true;
 
-  const startTimes = departures.map((row) => getItem(row, 0));
-  if (startTimes.some((seconds, index) => seconds < (startTimes[index - 1] ?? 0))) {
-    yield `${field}.departures: trips are not sorted by first departure`;
+  // A train arrives no earlier than it left the previous station, or than the service day began.
+  const dayStartOffset = -getItem(startTimes, 0);
+  return (
+    dwellTimes.length === stationCount &&
+    dwellTimes.every(
+      (dwell, index) =>
+        getItem(departureOffsets, index) - dwell >= (departureOffsets[index - 1] ?? dayStartOffset),
+    )
+  );
+}
+
+function* checkServices(file: TimetableFile, linesById: Map<string, LineRecord>): Violations {
+  for (const { serviceId, start, end } of file.services) {
+    if (end < start) yield `services: "${serviceId}" ends on ${end}, before its start ${start}`;
   }
-  for (const [tripIndex, arrivalRow] of arrivals?.entries() ?? []) {
-    const departureRow = getItem(departures, tripIndex);
-    const isOrdered = arrivalRow.every(
-      (seconds, index) =>
-        seconds >= (departureRow[index - 1] ?? 0) && seconds <= getItem(departureRow, index),
-    );
-    if (!isOrdered) yield `${field}.arrivals[${tripIndex}]: times run backwards`;
+  const serviceIds = new Set(file.services.map((service) => service.serviceId));
+  yield* checkKnown(
+    'patterns.serviceId',
+    file.patterns.map((pattern) => pattern.serviceId),
+    serviceIds,
+  );
+  for (const [index, { lineId, stationIds, directionId, timings }] of file.patterns.entries()) {
+    if (!followsLine(stationIds, linesById.get(lineId)?.stationIds ?? [], directionId)) {
+      yield `patterns[${index}].stationIds: not in the order of line "${lineId}", direction ${directionId}`;
+    }
+    if (!timings.every((timing) => isTimingValid(timing, stationIds.length))) {
+      yield `patterns[${index}].timings: expected ${stationIds.length} ascending times within 48 hours`;
+    }
   }
 }
 
-function* checkPatterns(file: TimetableFile, linesById: Map<string, LineRecord>): Violations {
-  const serviceIds = new Set(file.services.map((service) => service.serviceId));
-  for (const [index, pattern] of file.patterns.entries()) {
-    const field = `patterns[${index}]`;
-    const { lineId, stationIds, directionId } = pattern;
-    yield* checkKnown(`${field}.serviceId`, [pattern.serviceId], serviceIds);
-    if (!followsLine(stationIds, linesById.get(lineId)?.stationIds ?? [], directionId)) {
-      yield `${field}.stationIds: not in the order of line "${lineId}", direction ${directionId}`;
-    }
-    yield* checkTripTimes(field, pattern);
+function* checkStationSources({ stations, stationSources }: TimetableFile): Violations {
+  for (const { id, sourceIndex, accessibilitySourceIndex = 0 } of stations) {
+    const maxIndex = Math.max(sourceIndex, accessibilitySourceIndex);
+    if (maxIndex >= stationSources.length) yield `stations: "${id}" has unknown source ${maxIndex}`;
   }
-  yield* checkUnique(
-    'patterns.tripIds',
-    file.patterns.flatMap((pattern) => pattern.tripIds),
-  );
 }
 
 function* checkLines({ lines, stations }: TimetableFile): Violations {
@@ -144,7 +151,8 @@ export function* checkTimetable(file: TimetableFile): Violations {
   yield* checkUnique('places.ids', file.places.ids);
   yield* checkUnique('bikeStations.ids', file.bikeStations.ids);
   yield* checkLines(file);
-  yield* checkPatterns(file, linesById);
+  yield* checkStationSources(file);
+  yield* checkServices(file, linesById);
   yield* checkIntegrations(file, linesById);
   yield* checkBikeRules(file.bikeRules, new Set(linesById.keys()));
 }

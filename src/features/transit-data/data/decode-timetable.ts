@@ -6,33 +6,57 @@ import type {
   Place,
   Station,
   Timetable,
+  Trip,
   TripPattern,
 } from '../domain/timetable';
 import type { PatternRecord, TimetableFile } from './timetable-schema';
 
-function decodeStations({ lines, stations }: TimetableFile): Station[] {
+function decodeStations({ lines, stations, stationSources }: TimetableFile): Station[] {
   const linesByStationId = new Map<string, Line[]>(stations.map((station) => [station.id, []]));
   for (const line of lines) {
     for (const stationId of line.stationIds) linesByStationId.get(stationId)?.push(line);
   }
   return stations.map((station) => {
+    const { sourceIndex, accessibilitySourceIndex } = station;
     const stationLines = linesByStationId.get(station.id) ?? [];
     return {
       ...station,
       region: getItem(stationLines, 0).region,
       lineIds: stationLines.map((line) => line.id),
+      source: getItem(stationSources, sourceIndex),
+      accessibilitySource:
+        accessibilitySourceIndex === undefined
+          ? undefined
+          : stationSources[accessibilitySourceIndex],
     };
   });
 }
 
-function decodePattern({ tripIds, departures, arrivals, ...pattern }: PatternRecord): TripPattern {
+/** A trip's id depends only on its route and start, so it survives a change to other trips. */
+function expandTrips({ serviceId, lineId, stationIds, timings }: PatternRecord): Trip[] {
+  const idPrefix = `${serviceId}/${lineId}/${stationIds[0]}/${stationIds.at(-1)}/`;
+  return timings
+    .flatMap(({ startTimes, departureOffsets, dwellTimes }) =>
+      startTimes.map((startTime) => {
+        const departures = departureOffsets.map((offset) => startTime + offset);
+        const arrivals = dwellTimes?.map((dwell, index) => getItem(departures, index) - dwell);
+        return { id: idPrefix + startTime, arrivals: arrivals ?? departures, departures };
+      }),
+    )
+    .sort((a, b) => getItem(a.departures, 0) - getItem(b.departures, 0));
+}
+
+function decodePattern(record: PatternRecord): TripPattern {
+  const { serviceId, lineId, directionId, stationIds } = record;
+  let trips: Trip[] | undefined;
   return {
-    ...pattern,
-    trips: departures.map((times, index) => ({
-      id: getItem(tripIds, index),
-      arrivals: arrivals?.[index] ?? times,
-      departures: times,
-    })),
+    serviceId,
+    lineId,
+    directionId,
+    stationIds,
+    get trips() {
+      return (trips ??= expandTrips(record));
+    },
   };
 }
 
@@ -59,14 +83,29 @@ function decodeBikeStations({ bikeStations }: TimetableFile): BikeStation[] {
   }));
 }
 
-/** Converts a file that has passed `checkTimetable` to the domain model. */
+/**
+ * Converts a file that has passed `checkTimetable` to the domain model. Trips, places and bike
+ * stations are expanded on first use: a launch needs only a few patterns of one service.
+ */
 export function decodeTimetable(file: TimetableFile): Timetable {
+  let places: Place[] | undefined;
+  let bikeStations: BikeStation[] | undefined;
   return {
-    ...file,
+    version: file.version,
+    lines: file.lines,
     stations: decodeStations(file),
+    services: file.services,
     patterns: file.patterns.map(decodePattern),
     integrations: file.integrations.map((item) => ({ ...item, paid: item.priceCents > 0 })),
-    places: decodePlaces(file),
-    bikeStations: decodeBikeStations(file),
+    get places() {
+      return (places ??= decodePlaces(file));
+    },
+    placeSource: file.placeSource,
+    get bikeStations() {
+      return (bikeStations ??= decodeBikeStations(file));
+    },
+    bikeStationSource: file.bikeStationSource,
+    bikeRules: file.bikeRules,
+    credits: file.credits,
   };
 }

@@ -6,7 +6,7 @@ import { type AppError, createError } from '@/core/errors/app-error';
 import { SECOND_MS } from '@/core/time/time';
 import { isHttpsUrl } from '@/core/validation/https-url';
 
-import { MAX_FILE_BYTES } from './field-schemas';
+import { MAX_FILE_BYTES } from './field-guards';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -9,7 +9,7 @@ import type { Timetable } from '../domain/timetable';
 import { indexTransitData, type TransitData } from '../domain/transit-data';
 import { checkRules, checkTimetable } from './consistency-checks';
 import { decodeTimetable } from './decode-timetable';
-import { FORMAT_VERSION } from './field-schemas';
+import { FORMAT_VERSION } from './field-guards';
 import { rulesFileSchema } from './rules-schema';
 import { timetableFileSchema } from './timetable-schema';
 

@@ -1,94 +1,124 @@
 import { z } from '@/core/validation/zod';
 
 import {
-  centsSchema,
-  dateSchema,
+  type BikeRule,
+  type CardDesk,
+  type Fare,
+  type FareBenefit,
+  type FareCard,
+  type Holiday,
+  type OperationEffect,
+  PAYMENT_METHODS,
+  type SpecialOperation,
+  type TimeWindow,
+  type WeeklyHours,
+} from '../domain/rules';
+import {
   FORMAT_VERSION,
-  httpsUrlSchema,
-  idArraySchema,
-  idSchema,
-  localizedTextSchema,
-  MAX_DAY_SECONDS,
-  sourceRefSchema,
-  textSchema,
+  isBoolean,
+  isCents,
+  isDate,
+  isDaySeconds,
+  isId,
+  isLink,
+  isLocalizedText,
+  isSourceRef,
+  isText,
   versionSchema,
-} from './field-schemas';
+} from './field-guards';
+import {
+  createArrayGuard,
+  createEnumGuard,
+  createIntegerGuard,
+  createListSchema,
+  createOptionalGuard,
+  createRecordGuard,
+} from './type-guards';
 
-export const paymentMethodSchema = z.enum(['cash', 'pix', 'metrofor_card', 'electronic_card']);
-
-const lineIdsSchema = idArraySchema.check(z.minLength(1));
-const daySecondsSchema = z.int().check(z.gte(0), z.lte(MAX_DAY_SECONDS));
-
-const timeWindowSchema = z
-  .object({ from: daySecondsSchema, to: z.optional(daySecondsSchema) })
-  .check(z.refine(({ from, to }) => to === undefined || from < to, 'expected "from" before "to"'));
-
-const weeklyHoursSchema = z.object({
-  weekdays: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1)),
-  windows: z.array(timeWindowSchema).check(z.minLength(1)),
+const hasWindowFields = createRecordGuard<TimeWindow>({
+  from: isDaySeconds,
+  to: createOptionalGuard(isDaySeconds),
 });
 
-const specialOperationSchema = z.object({
-  id: idSchema,
-  title: localizedTextSchema,
-  description: z.optional(localizedTextSchema),
-  date: dateSchema,
-  lineIds: lineIdsSchema,
-  effect: z.discriminatedUnion('type', [
-    z.object({ type: z.literal('closed') }),
-    z.object({ type: z.literal('special_service'), serviceId: idSchema }),
-    z.object({ type: z.literal('unconfirmed') }),
-    z.object({ type: z.literal('information') }),
-  ]),
-  isFareWaived: z.boolean(),
-  bikes: z.optional(z.enum(['allowed', 'forbidden'])),
-  url: httpsUrlSchema,
-  publishedAt: dateSchema,
-  source: sourceRefSchema,
+function isTimeWindow(value: unknown): value is TimeWindow {
+  return hasWindowFields(value) && value.from < (value.to ?? Infinity);
+}
+
+const isWeeklyHours = createRecordGuard<WeeklyHours>({
+  weekdays: createArrayGuard(createIntegerGuard(0, 6), 1),
+  windows: createArrayGuard(isTimeWindow, 1),
 });
 
-const holidaySchema = z.object({
-  date: dateSchema,
-  name: localizedTextSchema,
-  region: z.optional(textSchema),
-  source: sourceRefSchema,
+const isPlainEffect = createRecordGuard({
+  type: createEnumGuard(['closed', 'unconfirmed', 'information']),
+});
+const isServiceEffect = createRecordGuard({
+  type: createEnumGuard(['special_service']),
+  serviceId: isId,
 });
 
-const fareSchema = z.object({
-  lineId: idSchema,
-  fullCents: centsSchema,
-  halfCents: centsSchema,
-  paymentMethods: z.array(paymentMethodSchema),
-  maxChangeCents: z.optional(centsSchema),
-  note: z.optional(localizedTextSchema),
-  source: sourceRefSchema,
+function isEffect(value: unknown): value is OperationEffect {
+  return isPlainEffect(value) || isServiceEffect(value);
+}
+
+const specialOperationsSchema = createListSchema<SpecialOperation>({
+  id: isId,
+  title: isLocalizedText,
+  description: createOptionalGuard(isLocalizedText),
+  date: isDate,
+  lineIds: createArrayGuard(isText, 1),
+  effect: isEffect,
+  isFareWaived: isBoolean,
+  bikes: createOptionalGuard(createEnumGuard(['allowed', 'forbidden'])),
+  url: isLink,
+  publishedAt: isDate,
+  source: isSourceRef,
 });
 
-const benefitSchema = z.object({
-  id: idSchema,
-  discount: z.enum(['half', 'free']),
-  group: localizedTextSchema,
-  requirement: localizedTextSchema,
-  cardId: z.optional(idSchema),
-  source: sourceRefSchema,
+const holidaysSchema = createListSchema<Holiday>({
+  date: isDate,
+  name: isLocalizedText,
+  region: createOptionalGuard(isText),
+  source: isSourceRef,
 });
 
-const cardSchema = z.object({
-  id: idSchema,
-  name: localizedTextSchema,
-  lineIds: idArraySchema,
-  desks: z.array(z.object({ stationId: idSchema, hours: z.array(weeklyHoursSchema) })),
-  documents: z.array(localizedTextSchema),
-  terms: z.array(localizedTextSchema),
-  url: z.optional(httpsUrlSchema),
-  source: sourceRefSchema,
+const faresSchema = createListSchema<Fare>({
+  lineId: isId,
+  fullCents: isCents,
+  halfCents: isCents,
+  paymentMethods: createArrayGuard(createEnumGuard(PAYMENT_METHODS)),
+  maxChangeCents: createOptionalGuard(isCents),
+  note: createOptionalGuard(isLocalizedText),
+  source: isSourceRef,
 });
 
-export const bikeRuleSchema = z.object({
-  lineIds: lineIdsSchema,
-  allowedHours: z.array(weeklyHoursSchema),
-  note: localizedTextSchema,
-  source: sourceRefSchema,
+const benefitsSchema = createListSchema<FareBenefit>({
+  id: isId,
+  discount: createEnumGuard(['half', 'free']),
+  group: isLocalizedText,
+  requirement: isLocalizedText,
+  cardId: createOptionalGuard(isId),
+  source: isSourceRef,
+});
+
+const cardsSchema = createListSchema<FareCard>({
+  id: isId,
+  name: isLocalizedText,
+  lineIds: createArrayGuard(isText),
+  desks: createArrayGuard(
+    createRecordGuard<CardDesk>({ stationId: isId, hours: createArrayGuard(isWeeklyHours) }),
+  ),
+  documents: createArrayGuard(isLocalizedText),
+  terms: createArrayGuard(isLocalizedText),
+  url: createOptionalGuard(isLink),
+  source: isSourceRef,
+});
+
+export const bikeRulesSchema = createListSchema<BikeRule>({
+  lineIds: createArrayGuard(isText, 1),
+  allowedHours: createArrayGuard(isWeeklyHours),
+  note: isLocalizedText,
+  source: isSourceRef,
 });
 
 /** The format of rules.json, which is the `Rules` model as it stands. */
@@ -96,12 +126,12 @@ export const rulesFileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   version: versionSchema,
   timetableVersion: versionSchema,
-  specialOperations: z.array(specialOperationSchema),
-  holidays: z.array(holidaySchema),
-  fares: z.array(fareSchema),
-  benefits: z.array(benefitSchema),
-  cards: z.array(cardSchema),
-  bikeRules: z.array(bikeRuleSchema),
+  specialOperations: specialOperationsSchema,
+  holidays: holidaysSchema,
+  fares: faresSchema,
+  benefits: benefitsSchema,
+  cards: cardsSchema,
+  bikeRules: bikeRulesSchema,
 });
 
 export type RulesFile = z.output<typeof rulesFileSchema>;

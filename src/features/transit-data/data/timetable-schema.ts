@@ -1,26 +1,69 @@
+import type { Coordinates } from '@/core/geo/geo';
+import type { DaySeconds } from '@/core/time/time';
 import { z } from '@/core/validation/zod';
 
-import { PLACE_CATEGORIES, PLACE_KINDS } from '../domain/timetable';
+import type { DataCredit, SourceRef } from '../domain/source-ref';
 import {
-  centsSchema,
-  colorSchema,
-  createArraySchema,
-  dateSchema,
+  AVAILABILITIES,
+  type Integration,
+  type Line,
+  LINE_MODES,
+  PLACE_CATEGORIES,
+  PLACE_KINDS,
+  type ServiceDay,
+  type Station,
+  type TripPattern,
+} from '../domain/timetable';
+import {
   FORMAT_VERSION,
-  idArraySchema,
-  idSchema,
+  isBoolean,
+  isCents,
+  isColor,
+  isDate,
+  isDaySeconds,
+  isId,
   isLatitude,
+  isLocalizedText,
   isLongitude,
-  isOptionalText,
+  isSourceRef,
   isText,
-  localizedTextSchema,
-  MAX_DAY_SECONDS,
-  sourceRefSchema,
-  textArraySchema,
-  textSchema,
+  isTransferMinutes,
+  isYear,
   versionSchema,
-} from './field-schemas';
-import { bikeRuleSchema } from './rules-schema';
+} from './field-guards';
+import { bikeRulesSchema } from './rules-schema';
+import {
+  createArrayGuard,
+  createColumnSchema,
+  createEnumGuard,
+  createIntegerGuard,
+  createListSchema,
+  createOptionalGuard,
+  createRecordGuard,
+} from './type-guards';
+
+/** The trips of a pattern that take the same time between stations. */
+export interface TripTiming {
+  /** Each trip's first departure, ascending. */
+  readonly startTimes: readonly DaySeconds[];
+  /** Seconds from the start, parallel to the pattern's `stationIds`. The first is 0. */
+  readonly departureOffsets: readonly number[];
+  /** Seconds that the train waits at each station before it departs. Absent when all are 0. */
+  readonly dwellTimes?: readonly number[];
+}
+
+export type PatternRecord = Omit<TripPattern, 'trips'> & {
+  readonly timings: readonly TripTiming[];
+};
+
+/** The lines determine `region` and `lineIds`. The sources are indexes into `stationSources`. */
+export interface StationRecord extends Omit<
+  Station,
+  'region' | 'lineIds' | 'source' | 'accessibilitySource'
+> {
+  readonly sourceIndex: number;
+  readonly accessibilitySourceIndex?: number;
+}
 
 function isPoint(value: unknown): value is [number, number] {
   return (
@@ -28,120 +71,118 @@ function isPoint(value: unknown): value is [number, number] {
   );
 }
 
-function isTextArray(value: unknown): value is string[] {
-  return Array.isArray(value) && value.every(isText);
+function isTextOrEmpty(value: unknown): value is string {
+  return value === '' || isText(value);
 }
 
-/** Accepts integer seconds that never decrease. */
-function isTimeArray(value: unknown): value is number[] {
-  if (!Array.isArray(value)) return false;
+function isWeekdayFlags(value: unknown): value is boolean[] {
+  return Array.isArray(value) && value.length === 7 && value.every(isBoolean);
+}
+
+/** Accepts one or more integer seconds that never decrease. */
+function isAscendingTimes(value: unknown): value is number[] {
+  if (!Array.isArray(value) || value.length === 0) return false;
   let previousSeconds = 0;
   for (let index = 0; index < value.length; index++) {
     const seconds: unknown = value[index];
     if (typeof seconds !== 'number' || seconds % 1 !== 0 || seconds < previousSeconds) return false;
     previousSeconds = seconds;
   }
-  return previousSeconds <= MAX_DAY_SECONDS;
-}
-
-function createEnumColumnSchema<Item>(items: readonly Item[]): z.ZodMiniType<Item[], Item[]> {
-  const knownItems = new Set<unknown>(items);
-  return createArraySchema((value): value is Item => knownItems.has(value), items.join(', '));
+  return isDaySeconds(previousSeconds);
 }
 
 function hasEqualColumnLengths(columns: Record<string, readonly unknown[]>): boolean {
   return new Set(Object.values(columns).map((column) => column.length)).size === 1;
 }
 
-export const availabilitySchema = z.enum(['yes', 'no', 'unknown']);
-export const lineModeSchema = z.enum(['metro', 'light_rail']);
-export const trackSchema = createArraySchema(isPoint, '[lon, lat] points').check(z.minLength(2));
-export const transferMinutesSchema = z.int().check(z.gte(0), z.lte(60));
-export const yearSchema = z.int().check(z.gte(1900), z.lte(2999));
+const isAvailability = createEnumGuard(AVAILABILITIES);
+const isIndex = createIntegerGuard(0, Number.MAX_SAFE_INTEGER);
+const isTextArray = createArrayGuard(isText);
+/** The consistency checks look up each id, which makes a check of its spelling redundant. */
+const isStationSequence = createArrayGuard(isText, 2);
 
-const latitudeSchema = z.custom<number>(isLatitude, 'expected a latitude');
-const longitudeSchema = z.custom<number>(isLongitude, 'expected a longitude');
-const timeRowsSchema = createArraySchema(isTimeArray, 'arrays of non-decreasing seconds');
-
-const lineSchema = z.object({
-  id: idSchema,
-  name: textSchema,
-  shortName: textSchema,
-  mode: lineModeSchema,
-  region: textSchema,
-  color: colorSchema,
-  stationIds: idArraySchema.check(z.minLength(2)),
-  track: trackSchema,
-  source: sourceRefSchema,
+const linesSchema = createListSchema<Line>({
+  id: isId,
+  name: isText,
+  shortName: isText,
+  mode: createEnumGuard(LINE_MODES),
+  region: isText,
+  color: isColor,
+  stationIds: isStationSequence,
+  track: createArrayGuard(isPoint, 2),
+  source: isSourceRef,
 });
 
-const stationSchema = z.object({
-  id: idSchema,
-  name: textSchema,
-  aliases: textArraySchema,
-  address: textSchema,
-  city: textSchema,
-  lat: latitudeSchema,
-  lon: longitudeSchema,
-  isUnderground: z.boolean(),
-  entrances: z.array(z.object({ lat: latitudeSchema, lon: longitudeSchema })).check(z.minLength(1)),
-  hasElevator: availabilitySchema,
-  hasRamp: availabilitySchema,
-  hasLift: availabilitySchema,
-  helpNote: z.optional(localizedTextSchema),
-  accessibilityYear: z.optional(yearSchema),
-  accessibilitySource: z.optional(sourceRefSchema),
-  source: sourceRefSchema,
+const stationsSchema = createListSchema<StationRecord>({
+  id: isId,
+  name: isText,
+  aliases: isTextArray,
+  address: isText,
+  city: isText,
+  lat: isLatitude,
+  lon: isLongitude,
+  isUnderground: isBoolean,
+  entrances: createArrayGuard(
+    createRecordGuard<Coordinates>({ lat: isLatitude, lon: isLongitude }),
+    1,
+  ),
+  hasElevator: isAvailability,
+  hasRamp: isAvailability,
+  hasLift: isAvailability,
+  helpNote: createOptionalGuard(isLocalizedText),
+  accessibilityYear: createOptionalGuard(isYear),
+  accessibilitySourceIndex: createOptionalGuard(isIndex),
+  sourceIndex: isIndex,
 });
 
-const serviceSchema = z
-  .object({
-    serviceId: idSchema,
-    weekdays: z.array(z.boolean()).check(z.length(7)),
-    start: dateSchema,
-    end: dateSchema,
-    exceptions: z.array(z.object({ date: dateSchema, added: z.boolean() })),
-    source: sourceRefSchema,
-  })
-  .check(z.refine(({ start, end }) => start <= end, 'expected "start" on or before "end"'));
-
-const patternSchema = z.object({
-  serviceId: idSchema,
-  lineId: idSchema,
-  directionId: z.literal([0, 1]),
-  stationIds: idArraySchema.check(z.minLength(2)),
-  tripIds: textArraySchema.check(z.minLength(1)),
-  /** One row per trip, one column per station. */
-  departures: timeRowsSchema,
-  /** Absent when equal to `departures`. */
-  arrivals: z.optional(timeRowsSchema),
+const servicesSchema = createListSchema<ServiceDay>({
+  serviceId: isId,
+  weekdays: isWeekdayFlags,
+  start: isDate,
+  end: isDate,
+  exceptions: createArrayGuard(createRecordGuard({ date: isDate, added: isBoolean })),
+  source: isSourceRef,
 });
 
-const integrationSchema = z.object({
-  fromLine: idSchema,
-  toLine: idSchema,
-  stationId: idSchema,
-  toStationId: idSchema,
-  priceCents: centsSchema,
-  minTransferMin: transferMinutesSchema,
-  source: sourceRefSchema,
+const isTripTiming = createRecordGuard<TripTiming>({
+  startTimes: isAscendingTimes,
+  departureOffsets: isAscendingTimes,
+  dwellTimes: createOptionalGuard(createArrayGuard(isDaySeconds)),
+});
+
+const patternsSchema = createListSchema<PatternRecord>({
+  serviceId: isText,
+  lineId: isText,
+  directionId: createEnumGuard([0, 1]),
+  stationIds: isStationSequence,
+  timings: createArrayGuard(isTripTiming, 1),
+});
+
+const integrationsSchema = createListSchema<Omit<Integration, 'paid'>>({
+  fromLine: isId,
+  toLine: isId,
+  stationId: isId,
+  toStationId: isId,
+  priceCents: isCents,
+  minTransferMin: isTransferMinutes,
+  source: isSourceRef,
 });
 
 const pointColumns = {
-  ids: idArraySchema,
-  names: textArraySchema,
-  lats: createArraySchema(isLatitude, 'latitudes'),
-  lons: createArraySchema(isLongitude, 'longitudes'),
+  ids: createColumnSchema(isId),
+  names: createColumnSchema(isText),
+  lats: createColumnSchema(isLatitude),
+  lons: createColumnSchema(isLongitude),
 };
 
 const placeColumnsSchema = z
   .object({
     ...pointColumns,
-    aliases: createArraySchema(isTextArray, 'arrays of texts'),
-    categories: createEnumColumnSchema(PLACE_CATEGORIES),
-    kinds: createEnumColumnSchema(PLACE_KINDS),
-    neighbourhoods: createArraySchema(isOptionalText, 'texts'),
-    cities: textArraySchema,
+    aliases: createColumnSchema(isTextArray),
+    categories: createColumnSchema(createEnumGuard(PLACE_CATEGORIES)),
+    kinds: createColumnSchema(createEnumGuard(PLACE_KINDS)),
+    neighbourhoods: createColumnSchema(isTextOrEmpty),
+    cities: createColumnSchema(isText),
   })
   .check(z.refine(hasEqualColumnLengths, 'expected columns of equal length'));
 
@@ -149,28 +190,28 @@ const bikeStationColumnsSchema = z
   .object(pointColumns)
   .check(z.refine(hasEqualColumnLengths, 'expected columns of equal length'));
 
-/** The format of timetable.json. The long lists are parallel columns, which validate faster. */
+const sourceRefSchema = z.custom<SourceRef>(isSourceRef, 'expected a source');
+
+/** The format of timetable.json. The long lists are parallel columns, which load faster. */
 export const timetableFileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   version: versionSchema,
-  lines: z.array(lineSchema).check(z.minLength(1)),
-  stations: z.array(stationSchema),
-  services: z.array(serviceSchema).check(z.minLength(1)),
-  patterns: z.array(patternSchema).check(z.minLength(1)),
-  integrations: z.array(integrationSchema),
+  lines: linesSchema.check(z.minLength(1)),
+  stations: stationsSchema,
+  stationSources: createColumnSchema(isSourceRef),
+  services: servicesSchema,
+  patterns: patternsSchema.check(z.minLength(1)),
+  integrations: integrationsSchema,
   places: placeColumnsSchema,
   placeSource: sourceRefSchema,
   bikeStations: bikeStationColumnsSchema,
   bikeStationSource: sourceRefSchema,
-  bikeRules: z.array(bikeRuleSchema),
-  credits: z.array(
-    z.object({
-      subject: localizedTextSchema,
-      licence: z.optional(textSchema),
-      source: sourceRefSchema,
-    }),
-  ),
+  bikeRules: bikeRulesSchema,
+  credits: createListSchema<DataCredit>({
+    subject: isLocalizedText,
+    licence: createOptionalGuard(isText),
+    source: isSourceRef,
+  }),
 });
 
 export type TimetableFile = z.output<typeof timetableFileSchema>;
-export type PatternRecord = TimetableFile['patterns'][number];

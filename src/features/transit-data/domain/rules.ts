@@ -36,7 +36,8 @@ export interface Holiday {
   readonly source: SourceRef;
 }
 
-export type PaymentMethod = 'cash' | 'pix' | 'metrofor_card' | 'electronic_card';
+export const PAYMENT_METHODS = ['cash', 'pix', 'metrofor_card', 'electronic_card'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export interface Fare {
   readonly lineId: string;

@@ -5,13 +5,15 @@ import type { DaySeconds, LocalDate, WeekdayFlags } from '@/core/time/time';
 import type { BikeRule } from './rules';
 import type { DataCredit, SourceRef } from './source-ref';
 
+export const LINE_MODES = ['metro', 'light_rail'] as const;
+
 export interface Line {
   readonly id: string;
   /** "Linha Sul". Not unique across regions. */
   readonly name: string;
   /** The badge's text: "Sul", "Sobral Norte". Unique. */
   readonly shortName: string;
-  readonly mode: 'metro' | 'light_rail';
+  readonly mode: (typeof LINE_MODES)[number];
   /** The name of the region: "Fortaleza", "Sobral" or "Cariri". No rail links two regions. */
   readonly region: string;
   /** `#RRGGBB`. */
@@ -23,7 +25,8 @@ export interface Line {
   readonly source: SourceRef;
 }
 
-export type Availability = 'yes' | 'no' | 'unknown';
+export const AVAILABILITIES = ['yes', 'no', 'unknown'] as const;
+export type Availability = (typeof AVAILABILITIES)[number];
 
 export interface Station extends Coordinates {
   readonly id: string;
