@@ -1,11 +1,14 @@
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
+import devApp from './app.json';
 import { copyMapWorker } from './browser/copy-map-worker';
 import { startDataServer } from './data-server/data-server';
 import { getDataServerPort } from './data-server-port';
 
 const DEFAULT_METRO_PORT = '8081';
+/** The QR code is for launchers that this app does not use: its development build finds Metro itself. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_QR_CODE: '1' };
 
 /** Starts the data server and `expo start`, which receives `expoArguments`. */
 async function startDevServers(expoArguments: readonly string[]): Promise<void> {
@@ -35,11 +38,13 @@ async function startDevServers(expoArguments: readonly string[]): Promise<void> 
       'start',
       __dirname,
       '--dev-client',
+      '--scheme',
+      devApp.expo.scheme,
       '--port',
       String(metroPort),
       ...expoArguments,
     ],
-    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { stdio: 'inherit', env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -3,7 +3,8 @@ import { registerRootComponent } from 'expo';
 import { createServices } from '@/bootstrap/create-services';
 import { Root } from '@/root';
 
-import { createBrowserDevices } from './create-browser-devices';
+import { DevTools } from '../control-panel/dev-tools';
+import { createBrowserSimulation } from './create-browser-simulation';
 import { parsePreviewParameters } from './preview-parameters';
 import { simulateFontScale, simulateInsets } from './simulate-display';
 
@@ -12,11 +13,15 @@ async function startPreview(): Promise<void> {
   if (parameters.fontScale !== undefined) simulateFontScale(parameters.fontScale);
   if (parameters.insets !== undefined) simulateInsets(parameters.insets);
 
-  const { devices, fakes, network } = await createBrowserDevices(parameters);
-  const services = createServices(devices);
-  globalThis.chegadinhoDev = { devices: fakes, services, network };
+  const simulation = await createBrowserSimulation(parameters);
+  const context = { ...simulation, services: createServices(simulation.appDevices) };
+  globalThis.chegadinhoDev = context;
 
-  registerRootComponent(() => <Root services={services} />);
+  registerRootComponent(() => (
+    <Root services={context.services}>
+      {parameters.marker !== 'hidden' && <DevTools context={context} />}
+    </Root>
+  ));
 }
 
 startPreview().catch((error: unknown) => {

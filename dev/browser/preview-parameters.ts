@@ -1,15 +1,22 @@
 import { PERMISSION_STATES } from '@/core/devices/permission';
+import type { Coordinates } from '@/core/geo/geo';
 import { LANGUAGES } from '@/core/i18n/messages';
 import { z } from '@/core/validation/zod';
 
 import { parseLocalDateTime } from '../local-date-time';
+import { parseCoordinates } from '../parse-coordinates';
 import { NETWORK_MODES } from '../simulated-network';
+import type { VerticalInsets } from './simulate-display';
 
-const DECIMAL_PAIR_PATTERN = /^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/;
+const INSETS_PATTERN = /^(\d+),(\d+)$/;
 
-function parseDecimalPair(text: string): readonly [number, number] {
-  const [first, second] = text.split(',');
-  return [Number(first), Number(second)];
+function parseInsets(text: string): VerticalInsets | undefined {
+  const match = INSETS_PATTERN.exec(text);
+  return match === null ? undefined : { top: Number(match[1]), bottom: Number(match[2]) };
+}
+
+function parsePosition(text: string): Coordinates | null | undefined {
+  return text === 'none' ? null : parseCoordinates(text);
 }
 
 function parseJson(text: string): unknown {
@@ -20,26 +27,15 @@ function parseJson(text: string): unknown {
   }
 }
 
-const decimalPairSchema = z.pipe(
-  z.string().check(z.regex(DECIMAL_PAIR_PATTERN)),
-  z.transform(parseDecimalPair),
-);
-
 /** The route's own parameters share the query string, so unknown names are ignored. */
 const parametersSchema = z.partial(
   z.object({
     now: z.pipe(z.transform(parseLocalDateTime), z.number()),
     clock: z.literal('frozen'),
-    position: z.union([
-      z.pipe(
-        z.literal('none'),
-        z.transform(() => null),
-      ),
-      z.pipe(
-        decimalPairSchema,
-        z.transform(([lat, lon]) => ({ lat, lon })),
-      ),
-    ]),
+    position: z.pipe(
+      z.transform(parsePosition),
+      z.nullable(z.object({ lat: z.number(), lon: z.number() })),
+    ),
     location: z.enum(PERMISSION_STATES),
     notifications: z.enum(PERMISSION_STATES),
     exactAlarms: z.literal('denied'),
@@ -47,10 +43,7 @@ const parametersSchema = z.partial(
     network: z.enum(NETWORK_MODES),
     bikeFeed: z.literal('on'),
     fontScale: z.coerce.number().check(z.positive()),
-    insets: z.pipe(
-      decimalPairSchema,
-      z.transform(([top, bottom]) => ({ top, bottom })),
-    ),
+    insets: z.pipe(z.transform(parseInsets), z.object({ top: z.number(), bottom: z.number() })),
     marker: z.literal('hidden'),
     storage: z.pipe(z.transform(parseJson), z.record(z.string(), z.unknown())),
   }),

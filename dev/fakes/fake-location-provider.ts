@@ -25,6 +25,8 @@ export interface FakeLocationProvider extends LocationProvider, FakePermission {
   readonly getPosition: () => Coordinates | null;
   /** Sets the phone's location switch. */
   readonly setEnabled: (isEnabled: boolean) => void;
+  readonly isSwitchedOn: () => boolean;
+  readonly isBackgroundRefused: () => boolean;
   /** When true, `startTracking` falls back to `foreground` mode. */
   readonly setBackgroundRefused: (isRefused: boolean) => void;
   /** Returns undefined while tracking is stopped. */
@@ -93,6 +95,8 @@ export function createFakeLocationProvider(options: FakeLocationOptions): FakeLo
       isEnabled = nextIsEnabled;
       emitPosition(updates.emit);
     },
+    isSwitchedOn: () => isEnabled,
+    isBackgroundRefused: () => isBackgroundRefused,
     setBackgroundRefused: (isRefused) => {
       isBackgroundRefused = isRefused;
     },

@@ -29,6 +29,7 @@ export interface FakeNotificationScheduler extends NotificationScheduler, FakePe
   readonly getDelivered: () => readonly DeliveredNotification[];
   /** Taps a delivered notification. Without an `onTap` listener, the next one receives the tap. */
   readonly tap: (id: string) => void;
+  readonly areExactAlarmsAllowed: () => boolean;
   readonly setExactAlarmsAllowed: (isAllowed: boolean) => void;
   /** Returns how often the app opened the exact-alarm setting. */
   readonly getExactAlarmSettingsOpenCount: () => number;
@@ -116,6 +117,7 @@ export function createFakeNotificationScheduler(
       if (taps.hasListeners()) taps.emit(notification.target);
       else launchTarget = notification.target;
     },
+    areExactAlarmsAllowed: () => areExactAlarmsAllowed,
     setExactAlarmsAllowed: (isAllowed) => {
       areExactAlarmsAllowed = isAllowed;
     },

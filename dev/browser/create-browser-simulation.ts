@@ -1,26 +1,16 @@
-import type { Devices } from '@/core/devices/devices';
 import { PROFILE_KEY } from '@/features/profile/data/profile-schema';
 import { DEFAULT_PROFILE } from '@/features/profile/domain/profile';
 import { createHttpTimetableSource } from '@/features/transit-data/data/http-timetable-source';
 
+import type { Simulation } from '../dev-context';
 import { createFakeDevices, type FakeDevices } from '../fakes/create-fake-devices';
 import { seedRecords } from '../fakes/seed-records';
 import { createSimulatedBikeFeed } from '../simulated-bike-feed';
-import {
-  createSimulatedNetwork,
-  getDataServerUrl,
-  type SimulatedNetwork,
-} from '../simulated-network';
+import { createSimulatedNetwork, getDataServerUrl } from '../simulated-network';
 import { BrowserMapView } from './browser-map-view';
 import { BrowserTimePicker } from './browser-time-picker';
 import { persistEntries } from './persist-entries';
 import type { PreviewParameters } from './preview-parameters';
-
-interface BrowserDevices {
-  readonly devices: Devices;
-  readonly fakes: FakeDevices;
-  readonly network: SimulatedNetwork;
-}
 
 async function loadStorage(fakes: FakeDevices, { storage }: PreviewParameters): Promise<void> {
   if (storage !== undefined) return seedRecords(fakes.keyValues, storage);
@@ -33,7 +23,7 @@ async function loadStorage(fakes: FakeDevices, { storage }: PreviewParameters): 
   });
 }
 
-export async function createBrowserDevices(parameters: PreviewParameters): Promise<BrowserDevices> {
+export async function createBrowserSimulation(parameters: PreviewParameters): Promise<Simulation> {
   const fakes = createFakeDevices({
     now: parameters.now,
     position: parameters.position,
@@ -48,12 +38,13 @@ export async function createBrowserDevices(parameters: PreviewParameters): Promi
   // A page may not set the app's `User-Agent` header.
   const httpSource = createHttpTimetableSource(getDataServerUrl(), { headers: {} });
   const network = createSimulatedNetwork(httpSource, parameters.network);
-  const devices: Devices = {
+  const bikeFeed = createSimulatedBikeFeed(fakes.clock, parameters.bikeFeed === 'on');
+  const appDevices = {
     ...fakes,
     timetableSource: network,
-    bikeFeed: parameters.bikeFeed === 'on' ? createSimulatedBikeFeed(fakes.clock) : undefined,
+    bikeFeed,
     MapView: BrowserMapView,
     TimePicker: BrowserTimePicker,
   };
-  return { devices, fakes, network };
+  return { appDevices, devices: fakes, network, bikeFeed };
 }
