@@ -24,6 +24,7 @@ const phaseSchema = z.discriminatedUnion('status', [
     lastSeenAt: z.optional(z.number()),
     position: z.optional(trackedPositionSchema),
     reference: z.optional(routePositionSchema),
+    wasOnPlatform: z.optional(z.boolean()),
     missedTrain: z.optional(z.enum(['replanned', 'no_alternative'])),
     isOppositeDirection: z.optional(z.boolean()),
   }),

@@ -3,7 +3,13 @@ import { type Instant, SECOND_MS } from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { getEarliestDeparture } from './fix-filter';
-import { findStopIndex, getRideRoute, PLATFORM_RADIUS_METERS, type RideRoute } from './ride-route';
+import {
+  findPlatformMeters,
+  findStopIndex,
+  getRideRoute,
+  PLATFORM_RADIUS_METERS,
+  type RideRoute,
+} from './ride-route';
 import { DWELL_SECONDS } from './run-times';
 import { listRideDelays } from './travel-progress';
 import {
@@ -44,14 +50,16 @@ function estimateFromPosition(
   position: TrackedPosition,
   alertIndex: number,
 ): Instant {
-  const stationMeters = route.stopMeters.find(
-    (meters) => Math.abs(meters - position.meters) <= PLATFORM_RADIUS_METERS,
-  );
-  // A rider who taps a station can be at any point of its dwell time, so none is assumed left.
-  const dwellMs =
-    stationMeters === undefined || position.source === 'rider' ? 0 : DWELL_SECONDS * SECOND_MS;
-  const departAt = Math.max(getEarliestDeparture(position), position.reached.at + dwellMs);
-  return departAt + getTravelMs(route, stationMeters ?? position.meters, alertIndex) - APPROACH_MS;
+  const platformMeters = findPlatformMeters(route, position.meters);
+  // A tap, or a fix at the platform's far end, can come at the very end of the dwell time.
+  const isDwelling =
+    platformMeters !== undefined &&
+    position.source === 'fix' &&
+    position.meters - platformMeters < PLATFORM_RADIUS_METERS / 2;
+  const dwellEnd = position.reached.at + (isDwelling ? DWELL_SECONDS * SECOND_MS : 0);
+  const departAt = Math.max(getEarliestDeparture(position), dwellEnd);
+  const startMeters = isDwelling ? platformMeters : position.meters;
+  return departAt + getTravelMs(route, startMeters, alertIndex) - APPROACH_MS;
 }
 
 function estimateFromTimetable(ride: SessionRide, delayMs: number): Instant {

@@ -37,7 +37,13 @@ function applyOffTrackFix(data: TransitData, session: TravelSession, fix: Usable
   return createTransition({
     ...session,
     lastFixAt: fix.at,
-    phase: { ...phase, lastSeenAt: fix.at, position: undefined, reference: undefined },
+    phase: {
+      ...phase,
+      lastSeenAt: fix.at,
+      position: undefined,
+      reference: undefined,
+      wasOnPlatform: false,
+    },
   });
 }
 
@@ -47,12 +53,17 @@ function applyWaitingPosition(
   phase: WaitingPhase,
   position: RoutePosition,
 ): Transition {
-  const result = detectBoarding(data, getCurrentRide(session), phase, position);
+  const ride = getCurrentRide(session);
+  const result = detectBoarding(data, ride, phase, position);
   if (result.status === 'ignored') return createTransition(session);
   const located = { ...session, lastFixAt: position.at };
   if (result.status === 'boarded') {
     const boarded = followTrip(data, located, position);
-    return recordRiding(data, boarded, trackPosition(position, phase.position));
+    return recordRiding(
+      data,
+      boarded,
+      trackPosition(getRideRoute(data, ride), position, phase.position),
+    );
   }
   const hasTurned = result.phase.isOppositeDirection === true && phase.isOppositeDirection !== true;
   return runSteps(located, [
@@ -75,5 +86,5 @@ export function applyFix(data: TransitData, session: TravelSession, fix: UsableF
   if (phase.status === 'waiting') return applyWaitingPosition(data, session, phase, position);
   if (!isPlausibleProgress(route, phase.position, position)) return createTransition(session);
   const located = { ...session, lastFixAt: fix.at };
-  return recordRiding(data, located, trackPosition(position, phase.position));
+  return recordRiding(data, located, trackPosition(route, position, phase.position));
 }

@@ -9,6 +9,7 @@ import {
   STATION_RADIUS_METERS,
 } from './ride-route';
 import {
+  getAlertIndex,
   getStopInstant,
   type RoutePosition,
   type SessionRide,
@@ -44,21 +45,23 @@ function detectMovement(from: RoutePosition | undefined, to: RoutePosition): num
   return isMoving ? Math.sign(to.meters - from.meters) : 0;
 }
 
+function isBeyond(position: RoutePosition, meters: number): boolean {
+  return position.meters - ACCURACY_FACTOR * position.accuracy > meters;
+}
+
 /**
- * For a rider who was presumably at the boarding station and appears down the line after a gap,
- * returns whether a scheduled train could have taken them there. Returns undefined otherwise.
+ * For a rider who was presumably on the platform and is now down the line, returns whether a
+ * scheduled train could have taken them there. Returns undefined for any other rider.
  */
-function checkUnobservedDeparture(
+function checkTimetable(
   data: TransitData,
   ride: SessionRide,
   phase: WaitingPhase,
   position: RoutePosition,
 ): boolean | undefined {
-  if (position.meters - ACCURACY_FACTOR * position.accuracy <= STATION_RADIUS_METERS) {
-    return undefined;
-  }
+  if (!isBeyond(position, PLATFORM_RADIUS_METERS + STATION_RADIUS_METERS)) return undefined;
   const route = getRideRoute(data, ride);
-  if (phase.position !== undefined && isAtBoardingStation(phase.position)) {
+  if (phase.wasOnPlatform === true) {
     return isUsualDelay(measureDelay(route, matchTrip(data, route, ride, position), position));
   }
   if (phase.lastSeenAt === undefined && position.at > getStopInstant(ride, 0)) {
@@ -67,8 +70,49 @@ function checkUnobservedDeparture(
   return undefined;
 }
 
-function isJump(route: RideRoute, phase: WaitingPhase, position: RoutePosition): boolean {
-  return phase.position !== undefined && !isReachable(route, phase.position, position);
+/** A short ride can be over in a minute, so its alert cannot wait for the speed to be measured. */
+function isShortRideDeparting(
+  ride: SessionRide,
+  phase: WaitingPhase,
+  position: RoutePosition,
+): boolean {
+  return (
+    getAlertIndex(ride) === 0 &&
+    phase.wasOnPlatform === true &&
+    position.at >= getStopInstant(ride, 0) &&
+    position.meters - position.accuracy > PLATFORM_RADIUS_METERS
+  );
+}
+
+function selectReference({ reference }: WaitingPhase, position: RoutePosition): RoutePosition {
+  const isCurrent = reference !== undefined && position.at - reference.at < MOVEMENT_WINDOW_MS;
+  return isCurrent ? reference : position;
+}
+
+function recordPosition(
+  route: RideRoute,
+  phase: WaitingPhase,
+  position: RoutePosition,
+): WaitingPhase {
+  return {
+    ...phase,
+    lastSeenAt: position.at,
+    position: trackPosition(route, position, phase.position),
+    reference: selectReference(phase, position),
+    wasOnPlatform:
+      phase.wasOnPlatform === true || Math.abs(position.meters) <= PLATFORM_RADIUS_METERS,
+  };
+}
+
+/** A network fix that no scheduled train explains is believed only once it moves on like a train. */
+function applyUnexplainedFix(phase: WaitingPhase, position: RoutePosition): BoardingResult {
+  const reference =
+    phase.reference && !isAtBoardingStation(phase.reference) ? phase.reference : undefined;
+  if (detectMovement(reference, position) === 1) return { status: 'boarded' };
+  return {
+    status: 'waiting',
+    phase: { ...phase, reference: selectReference({ ...phase, reference }, position) },
+  };
 }
 
 /** Decides whether a rider who was waiting for `ride` is on the train at `position`. */
@@ -78,35 +122,31 @@ export function detectBoarding(
   phase: WaitingPhase,
   position: RoutePosition,
 ): BoardingResult {
-  const waitingPhase = {
-    ...phase,
-    lastSeenAt: position.at,
-    position: trackPosition(position, phase.position),
-  };
-  if (isJump(getRideRoute(data, ride), phase, position)) {
-    const isCorrection = isSatelliteFix(position) && !isSatelliteFix(phase.position ?? position);
-    return isCorrection
-      ? { status: 'waiting', phase: { ...waitingPhase, reference: position } }
+  const route = getRideRoute(data, ride);
+  const previous = phase.position;
+  if (previous !== undefined && !isReachable(route, previous, position)) {
+    return isSatelliteFix(position) && !isSatelliteFix(previous)
+      ? {
+          status: 'waiting',
+          phase: { ...recordPosition(route, phase, position), reference: position },
+        }
       : { status: 'ignored' };
   }
 
-  const isScheduled = checkUnobservedDeparture(data, ride, phase, position);
-  if (isScheduled === true) return { status: 'boarded' };
-  const direction =
-    detectMovement(phase.reference, position) || detectMovement(phase.position, position);
-  if (isScheduled === false && !isSatelliteFix(position)) return { status: 'ignored' };
-  if (direction === 1 && position.meters > PLATFORM_RADIUS_METERS) return { status: 'boarded' };
-
-  const isReferenceCurrent =
-    phase.reference !== undefined && position.at - phase.reference.at < MOVEMENT_WINDOW_MS;
+  const isScheduled = checkTimetable(data, ride, phase, position);
+  if (isScheduled === false && !isSatelliteFix(position)) {
+    return applyUnexplainedFix(phase, position);
+  }
+  const direction = detectMovement(phase.reference, position) || detectMovement(previous, position);
+  const isMovingAway = direction === 1 && position.meters > PLATFORM_RADIUS_METERS;
+  if (isMovingAway || isScheduled === true || isShortRideDeparting(ride, phase, position)) {
+    return { status: 'boarded' };
+  }
+  const isOppositeDirection =
+    phase.isOppositeDirection === true ||
+    (direction === -1 && position.meters < -STATION_RADIUS_METERS);
   return {
     status: 'waiting',
-    phase: {
-      ...waitingPhase,
-      reference: isReferenceCurrent ? phase.reference : position,
-      isOppositeDirection:
-        phase.isOppositeDirection === true ||
-        (direction === -1 && position.meters < -STATION_RADIUS_METERS),
-    },
+    phase: { ...recordPosition(route, phase, position), isOppositeDirection },
   };
 }

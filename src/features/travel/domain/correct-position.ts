@@ -38,13 +38,14 @@ export function correctPosition(
 ): Transition {
   const ride = session.rides[stop.rideIndex];
   if (ride?.stops[stop.stopIndex] === undefined) return createTransition(session);
-  const position = trackPosition({
-    meters: getItem(getRideRoute(data, ride).stopMeters, stop.stopIndex),
+  const route = getRideRoute(data, ride);
+  const position = trackPosition(route, {
+    meters: getItem(route.stopMeters, stop.stopIndex),
     accuracy: PLATFORM_RADIUS_METERS,
     at: now,
     source: 'rider',
   });
-  const phase = { status: 'waiting', lastSeenAt: now, position } as const;
+  const phase = { status: 'waiting', lastSeenAt: now, position, wasOnPlatform: true } as const;
   const corrected: TravelSession = {
     ...session,
     rides: session.rides.map((other, rideIndex) => ({

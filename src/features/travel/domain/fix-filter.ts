@@ -1,7 +1,12 @@
 import type { LocationFix } from '@/core/devices/location-provider';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@/core/time/time';
 
-import { PLATFORM_RADIUS_METERS, projectOntoRoute, type RideRoute } from './ride-route';
+import {
+  findPlatformMeters,
+  PLATFORM_RADIUS_METERS,
+  projectOntoRoute,
+  type RideRoute,
+} from './ride-route';
 import { DWELL_SECONDS, MAX_TRAIN_METERS_PER_SECOND } from './run-times';
 import type { RoutePosition, TrackedPosition } from './travel-session';
 
@@ -99,12 +104,16 @@ export function isPlausibleProgress(
   return isCorrection || isReachable(route, previous, next);
 }
 
-export function trackPosition(next: RoutePosition, previous?: TrackedPosition): TrackedPosition {
+/** Keeps `reached` for as long as the rider stays at one platform, or at one point between two. */
+export function trackPosition(
+  route: RideRoute,
+  next: RoutePosition,
+  previous?: TrackedPosition,
+): TrackedPosition {
+  const platformMeters = findPlatformMeters(route, next.meters);
+  const meters = platformMeters ?? next.meters;
+  const toleranceMeters = platformMeters === undefined ? PLATFORM_RADIUS_METERS : 0;
   const isSameVicinity =
-    previous !== undefined &&
-    Math.abs(next.meters - previous.reached.meters) <= PLATFORM_RADIUS_METERS;
-  return {
-    ...next,
-    reached: isSameVicinity ? previous.reached : { meters: next.meters, at: next.at },
-  };
+    previous !== undefined && Math.abs(meters - previous.reached.meters) <= toleranceMeters;
+  return { ...next, reached: isSameVicinity ? previous.reached : { meters, at: next.at } };
 }

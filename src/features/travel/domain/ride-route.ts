@@ -64,6 +64,11 @@ export function findStopIndex(route: RideRoute, meters: number): number {
   return Math.max(0, route.stopMeters.filter((stopMeters) => stopMeters <= meters).length - 1);
 }
 
+/** Returns the position of the station whose platform includes `meters`. */
+export function findPlatformMeters(route: RideRoute, meters: number): number | undefined {
+  return route.stopMeters.find((other) => Math.abs(other - meters) <= PLATFORM_RADIUS_METERS);
+}
+
 /** Returns when the timetable has the train at `meters`, interpolating between stops. */
 export function getScheduledInstant(route: RideRoute, ride: SessionRide, meters: number): Instant {
   const stopIndex = findStopIndex(route, meters);

@@ -31,6 +31,8 @@ export interface WaitingPhase {
   readonly position?: TrackedPosition;
   /** The earlier position against which movement is measured. */
   readonly reference?: RoutePosition;
+  /** Whether the rider has been on the boarding platform since last leaving the track. */
+  readonly wasOnPlatform?: boolean;
   /** Set once the planned train has been missed: whether a later one was found. */
   readonly missedTrain?: 'replanned' | 'no_alternative';
   readonly isOppositeDirection?: boolean;
