@@ -29,6 +29,16 @@ function tapSave(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^(Salvar|Save)$/ }).tap();
 }
 
+/** Drags the row to the left, far enough to delete it, and does not release it. */
+async function dragFirstRow(page: Page): Promise<void> {
+  const box = await page.getByRole('button', { name: /06:00/ }).boundingBox();
+  if (box === null) throw new Error('The first commute is not visible');
+  const y = box.y + box.height / 2;
+  await page.mouse.move(box.x + 200, y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 20, y, { steps: 12 });
+}
+
 export const states: readonly ScreenState[] = [
   createCardState('active', '2027-01-12T06:50', MORNING_COMMUTE),
   createCardState('transfers', '2027-01-12T06:50', AIRPORT_COMMUTE),
@@ -47,11 +57,17 @@ export const states: readonly ScreenState[] = [
     name: 'commutes-undo',
     href: '/commutes',
     records: toCommuteRecords(MORNING_COMMUTE, NIGHT_COMMUTE),
-    prepare: (page) =>
-      page
-        .getByRole('button', { name: /^(Excluir|Delete) / })
-        .first()
-        .tap(),
+    async prepare(page) {
+      await dragFirstRow(page);
+      await page.mouse.up();
+      await page.getByRole('button', { name: /^(Desfazer|Undo)$/ }).waitFor();
+    },
+  },
+  {
+    name: 'commutes-swipe',
+    href: '/commutes',
+    records: toCommuteRecords(MORNING_COMMUTE, NIGHT_COMMUTE),
+    prepare: dragFirstRow,
   },
   { name: 'commutes-editor-errors', href: '/commutes/edit', prepare: tapSave },
   {

@@ -13,12 +13,14 @@ import {
   getDepartureInstant,
   isWalkOnly,
   type Itinerary,
+  listRides,
 } from '@/features/routing/domain/itinerary';
 import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
 import { getLineService, listServiceDates } from '@/features/timetable/domain/line-service';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import type { CommuteWindow } from './commute-window';
+import type { Commute } from './commute';
+import { type CommuteWindow, findCommuteWindow } from './commute-window';
 import { findNextItineraries } from './next-itineraries';
 
 export interface CommuteRoute {
@@ -158,4 +160,12 @@ export function getCommuteStatus(
     start,
     now,
   );
+}
+
+/** Returns the lines of the commute's next itinerary, or none when its window has no train. */
+export function listCommuteLineIds(data: TransitData, commute: Commute, now: Instant): string[] {
+  const window = findCommuteWindow([commute], now);
+  const status = window && getCommuteStatus(data, window, now);
+  const hasTrain = status?.status === 'active' || status?.status === 'upcoming';
+  return hasTrain ? listRides(status.next).map(({ lineId }) => lineId) : [];
 }

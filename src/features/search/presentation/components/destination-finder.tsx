@@ -7,7 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { KeyboardAvoidingView, SectionList } from 'react-native';
+import { KeyboardAvoidingView, SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
@@ -15,7 +15,7 @@ import { Divider } from '@/core/components/divided-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { Row } from '@/core/components/stack';
 import { useMessages } from '@/core/i18n/use-messages';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { createStylesHook } from '@/core/theme/use-theme';
 import { useRiderStation } from '@/features/stations/presentation/use-rider-station';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
@@ -46,8 +46,8 @@ const INDEX_DELAY_MS = 350;
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  list: { paddingHorizontal: spacing.lg },
+  sectionHeader: { minHeight: sizes.touchTarget, marginTop: spacing.xs },
 }));
 
 function getDestinationKey(destination: Destination): string {
@@ -106,6 +106,7 @@ export function DestinationFinder({
         )}
       </Row>
       {title !== undefined && <Row style={styles.bar}>{field}</Row>}
+      {query === '' && shortcuts !== undefined && <View style={styles.bar}>{shortcuts}</View>}
       <SectionList<Destination, DestinationSection>
         // A new query starts at the top of its results.
         key={query}
@@ -129,13 +130,12 @@ export function DestinationFinder({
           )
         }
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={query === '' ? shortcuts : undefined}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
             isInterrupted
-            title={shouldExcludePlaces ? messages.noStationMatch : messages.noMatch}
-            description={messages.noMatchDescription(query)}
+            title={messages.noMatchTitle(query)}
+            description={shouldExcludePlaces ? messages.noStationMatch : messages.noMatch}
             action={{ title: messages.clearText, variant: 'secondary', onPress: () => setText('') }}
           />
         }

@@ -36,6 +36,7 @@ const useStyles = createStylesHook((colors) => ({
     minWidth: 0,
     minHeight: sizes.control,
     paddingLeft: spacing.md,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
   },

@@ -11,7 +11,7 @@ import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconLabel } from '@/core/components/icon-label';
 import { Page } from '@/core/components/page';
-import { Column } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/stack';
 import { SwipeDeleteList, type SwipeDeleteRow } from '@/core/components/swipe-delete-list';
 import { errorMessages } from '@/core/errors/error-messages';
 import { formatSpokenWeekdays, formatWeekdays } from '@/core/forms/format-weekdays';
@@ -23,6 +23,8 @@ import { commuteMessages } from '@/features/commutes/messages';
 import { useCommuteStore } from '@/features/commutes/presentation/stores/commute-store';
 import { useRouteFormatter } from '@/features/commutes/presentation/use-route-formatter';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
+
+import { CommuteLines } from './_commute-lines';
 
 function useRowRenderer(): (commute: Commute) => SwipeDeleteRow {
   const { stationsById } = useTransitData();
@@ -44,7 +46,10 @@ function useRowRenderer(): (commute: Commute) => SwipeDeleteRow {
       label: [...spokenParts, ...(hasRemovedStation ? [pickAgain] : [])].join(', '),
       content: (
         <>
-          <AppText variant="heading">{`${windowStart} – ${windowEnd}`}</AppText>
+          <Row wraps>
+            <AppText variant="heading">{`${windowStart} – ${windowEnd}`}</AppText>
+            <CommuteLines commute={commute} />
+          </Row>
           <AppText weight="medium">{route.text}</AppText>
           <AppText variant="callout" tone="secondaryText">
             {formatWeekdays(weekdays, language)}
