@@ -1,11 +1,14 @@
 # Each date of an entry becomes one special operation, with the id `<key>-<date>`. Phones notify
 # once per id, so never rename a published key. Without `lines`, an entry applies to every line.
+# A banner shows only the date and the title, so the title says what changes.
 
 enem-first-day:
-  title: { pt: Primeiro domingo do Enem, en: First ENEM exam Sunday }
+  title:
+    pt: Trens de graça no primeiro domingo do Enem
+    en: Free trains on the first ENEM exam Sunday
   description:
-    pt: Operação especial e gratuita. O app não tem a grade de horários deste dia.
-    en: A special service, free of charge. The app does not have this day's timetable.
+    pt: O app não tem a grade de horários deste dia.
+    en: The app does not have this day's timetable.
   dates: [2026-11-08]
   effect: unconfirmed
   isFareWaived: true
@@ -16,7 +19,9 @@ enem-first-day:
     checkedAt: 2026-11
 
 enem-second-day:
-  title: { pt: Segundo domingo do Enem, en: Second ENEM exam Sunday }
+  title:
+    pt: Trens de graça no segundo domingo do Enem
+    en: Free trains on the second ENEM exam Sunday
   description:
     pt: Os trens circulam em horário especial, e ninguém paga passagem.
     en: Trains run to a special timetable, and nobody pays a fare.
@@ -28,7 +33,9 @@ enem-second-day:
   source: *enem-news
 
 inland-saturdays:
-  title: { pt: Sábado sem VLT em Sobral e no Cariri, en: No Saturday trains in Sobral and Cariri }
+  title:
+    pt: Sem VLT em Sobral e no Cariri
+    en: No trains in Sobral and Cariri
   description:
     pt: Vale para todos os sábados de 19/12 a 16/01.
     en: Applies to every Saturday from 19/12 to 16/01.
@@ -42,10 +49,12 @@ inland-saturdays:
     checkedAt: 2026-12
 
 christmas-eve:
-  title: { pt: Véspera de Natal, en: Christmas Eve }
+  title:
+    pt: Linhas fecham mais cedo na véspera de Natal
+    en: Lines close early on Christmas Eve
   description:
-    pt: As linhas fecham mais cedo. O app não tem a grade de horários deste dia.
-    en: The lines close early. The app does not have this day's timetable.
+    pt: O app não tem a grade de horários deste dia.
+    en: The app does not have this day's timetable.
   dates: [2026-12-24]
   effect: unconfirmed
   publishedAt: 2026-12-21
@@ -55,15 +64,18 @@ christmas-eve:
     checkedAt: 2026-12
 
 christmas:
-  title: { pt: Natal, en: Christmas Day }
+  title:
+    pt: Sem trens no Natal
+    en: No trains on Christmas Day
   dates: [2026-12-25]
   effect: closed
   publishedAt: 2026-12-21
   source: *year-end-news
 
 new-years-eve:
-  title: { pt: Véspera de Ano-Novo, en: New Year's Eve }
-  description: { pt: As linhas fecham mais cedo., en: The lines close early. }
+  title:
+    pt: Linhas fecham mais cedo na véspera de Ano-Novo
+    en: Lines close early on New Year's Eve
   dates: [2026-12-31]
   effect: special_service
   service: new-years-eve-2026
@@ -71,7 +83,9 @@ new-years-eve:
   source: *year-end-news
 
 new-year:
-  title: { pt: Ano-Novo, en: New Year's Day }
+  title:
+    pt: Sem trens no Ano-Novo
+    en: No trains on New Year's Day
   dates: [2027-01-01]
   effect: closed
   publishedAt: 2026-12-21

@@ -1,0 +1,1 @@
+export { AnnouncementsScreen as default } from '@/features/announcements/presentation/screens/announcements-screen';
