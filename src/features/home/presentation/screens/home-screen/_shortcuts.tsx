@@ -27,7 +27,7 @@ const SHORTCUTS = [
 ] as const;
 
 const styles = StyleSheet.create({
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
 });
 
 export function Shortcuts(): ReactElement {

@@ -2,13 +2,19 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { Column } from '@/core/components/stack';
+import { useToday } from '@/core/time/use-now';
+import { findRelevantOperation } from '@/features/announcements/domain/operations';
+import { AnnouncementBanner } from '@/features/announcements/presentation/components/announcement-banner';
 import { BikeStatusRow } from '@/features/bikes/presentation/components/bike-status-row';
 import { CommuteCard } from '@/features/commutes/presentation/components/commute-card';
 import { HomeWorkButtons } from '@/features/commutes/presentation/components/home-work-buttons';
 import { useCommuteStore } from '@/features/commutes/presentation/stores/commute-store';
 import { MapSheetLayout } from '@/features/map/presentation/components/map-sheet-layout';
 import { useProfile } from '@/features/profile/presentation/use-profile';
+import { DueReminderBanner } from '@/features/routines/presentation/components/due-reminder-banner';
 import { usePosition, useRiderStations } from '@/features/stations/presentation/use-rider-station';
+import { FreshnessLine } from '@/features/transit-data/presentation/components/freshness-line';
+import { RefreshBanner } from '@/features/transit-data/presentation/components/refresh-banner';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 import { ActiveTripCard } from '@/features/travel/presentation/components/active-trip-card';
 import { useStartTravel } from '@/features/travel/presentation/use-start-travel';
@@ -20,13 +26,6 @@ import { SearchControls } from './_search-controls';
 import { Shortcuts } from './_shortcuts';
 import { StationBlock } from './_station-block';
 import { StationPrompt } from './_station-prompt';
-
-/** A running trip replaces the commute, whose train the rider is usually on. */
-function TripOrCommuteCard(): ReactElement {
-  const startTravel = useStartTravel();
-  const isTravelling = useTravelState().status === 'active';
-  return isTravelling ? <ActiveTripCard /> : <CommuteCard onStartTravel={startTravel} />;
-}
 
 export function HomeScreen(): ReactElement {
   const data = useTransitData();
@@ -40,25 +39,29 @@ export function HomeScreen(): ReactElement {
     [data, riderStations, position],
   );
   const lineIds = useMemo(() => listRiderLineIds(data, riderStations), [data, riderStations]);
-  const [firstEntry] = riderStations;
-  // The invitation to add a commute goes beneath the trains, which must show without a scroll.
-  const isCardFirst = isTravelling || hasCommute;
+  const hasAnnouncement = findRelevantOperation(data, lineIds, useToday()) !== undefined;
+  const startTravel = useStartTravel();
+  const [firstEntry, ...otherEntries] = riderStations;
 
+  // The next train must show without a scroll, so banners and invitations come after it.
   return (
     <MapSheetLayout subject={subject} riderPosition={position} controls={<SearchControls />}>
       <Column gap="md">
-        {!isTravelling && <InterruptionCard station={firstEntry?.station} />}
-        {isCardFirst && <TripOrCommuteCard />}
+        <DueReminderBanner />
+        {isTravelling ? <ActiveTripCard /> : <InterruptionCard station={firstEntry?.station} />}
+        {hasCommute && !isTravelling && <CommuteCard onStartTravel={startTravel} />}
         <HomeWorkButtons />
-        {riderStations.map((entry) => (
+        {firstEntry ? <StationBlock entry={firstEntry} /> : <StationPrompt hasStation={false} />}
+        {hasAnnouncement ? <AnnouncementBanner lineIds={lineIds} /> : <RefreshBanner />}
+        {otherEntries.map((entry) => (
           <StationBlock key={entry.station.id} entry={entry} />
         ))}
-        {firstEntry?.reason !== 'nearest' && (
-          <StationPrompt hasStation={firstEntry !== undefined} />
-        )}
+        {firstEntry && firstEntry.reason !== 'nearest' && <StationPrompt hasStation />}
         {profile.bike && <BikeStatusRow lineIds={lineIds} />}
-        {!isCardFirst && <TripOrCommuteCard />}
+        {!hasCommute && <CommuteCard onStartTravel={startTravel} />}
         <Shortcuts />
+        {hasAnnouncement && <RefreshBanner />}
+        <FreshnessLine />
       </Column>
     </MapSheetLayout>
   );
