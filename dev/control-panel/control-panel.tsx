@@ -5,12 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
+import { Section } from '@/core/components/section';
 import { Row } from '@/core/components/stack';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { createStylesHook } from '@/core/theme/use-theme';
 import { SECOND_MS } from '@/core/time/time';
 
 import type { DevContext } from '../dev-context';
+import { RideSimulationPanel } from '../ride-simulation/ride-simulation-panel';
 import { ClockSection } from './clock-section';
 import { DataSection } from './data-section';
 import { NotificationsSection } from './notifications-section';
@@ -26,7 +28,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  closedArea: { display: 'none' },
   panel: {
     height: '62%',
     width: '100%',
@@ -42,21 +43,18 @@ const useStyles = createStylesHook((colors) => ({
 
 interface ControlPanelProps {
   readonly context: DevContext;
-  readonly isOpen: boolean;
   readonly onClose: () => void;
 }
 
-/** Stays mounted while closed, so that a simulated ride keeps playing. */
-export function ControlPanel({ context, isOpen, onClose }: ControlPanelProps): ReactElement {
+export function ControlPanel({ context, onClose }: ControlPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The fakes are plain objects, so the open panel polls them.
+  // The fakes are plain objects, so the panel polls them.
   const [revision, redraw] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
-    if (!isOpen) return undefined;
     const interval = setInterval(redraw, SECOND_MS);
     return () => clearInterval(interval);
-  }, [isOpen]);
+  }, []);
 
   const sectionProps: SectionProps = {
     context,
@@ -68,7 +66,7 @@ export function ControlPanel({ context, isOpen, onClose }: ControlPanelProps): R
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.area, !isOpen && styles.closedArea]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.area}>
       <View role="region" aria-label="Control panel" style={styles.panel}>
         <Row justify="space-between" style={styles.header}>
           <AppText variant="title" role="heading">
@@ -80,16 +78,15 @@ export function ControlPanel({ context, isOpen, onClose }: ControlPanelProps): R
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          {isOpen && (
-            <>
-              <ClockSection {...sectionProps} />
-              <PositionSection {...sectionProps} />
-              {IS_BROWSER && <SystemSection {...sectionProps} />}
-              <DataSection {...sectionProps} />
-              <NotificationsSection context={context} revision={revision} onOpenApp={onClose} />
-              <StorageSection context={context} onOpenApp={onClose} />
-            </>
-          )}
+          <ClockSection {...sectionProps} />
+          <PositionSection {...sectionProps} />
+          <Section title="Ride">
+            <RideSimulationPanel devices={context.devices} services={context.services} />
+          </Section>
+          {IS_BROWSER && <SystemSection {...sectionProps} />}
+          <DataSection {...sectionProps} />
+          <NotificationsSection context={context} revision={revision} onOpenApp={onClose} />
+          <StorageSection context={context} onOpenApp={onClose} />
         </ScrollView>
       </View>
     </KeyboardAvoidingView>

@@ -24,11 +24,7 @@ export function DevTools({ context }: { readonly context: DevContext }): ReactEl
       {IS_BROWSER && <LockScreen devices={context.devices} />}
       <SimulationMarker context={context} onPress={() => setIsPanelOpen(true)} />
       <View style={styles.overlay}>
-        <ControlPanel
-          context={context}
-          isOpen={isPanelOpen}
-          onClose={() => setIsPanelOpen(false)}
-        />
+        {isPanelOpen && <ControlPanel context={context} onClose={() => setIsPanelOpen(false)} />}
         {IS_BROWSER && <SystemToast devices={context.devices} />}
       </View>
     </SafeAreaInsetsContext>
