@@ -51,8 +51,14 @@ test('after the last train, a commute says when it left and when trains resume',
   const { reason, resumesAt } = getStatus(NIGHT_COMMUTE, '2027-01-12 22:30');
 
   expect(reason).toEqual({ type: 'after_last', lastDepartureAt: parseInstant('2027-01-12 22:22') });
-  expect(resumesAt).toBeGreaterThan(parseInstant('2027-01-13 05:00'));
-  expect(resumesAt).toBeLessThan(parseInstant('2027-01-13 07:00'));
+  expect(resumesAt).toBe(parseInstant('2027-01-13 05:37'));
+});
+
+test("after midnight, an overnight window does not offer the morning's first train as its own", () => {
+  expect(getStatus(NIGHT_COMMUTE, '2027-01-13 00:10')).toMatchObject({
+    reason: { type: 'after_last', lastDepartureAt: parseInstant('2027-01-12 22:22') },
+    resumesAt: parseInstant('2027-01-13 05:37'),
+  });
 });
 
 test("on a Sunday, a commute resumes with Monday's first train", () => {

@@ -9,6 +9,7 @@ import {
 } from '@/core/time/time';
 import type { DayQuery } from '@/features/routing/domain/day-itineraries';
 import { findLastItinerary } from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import {
   getDepartureInstant,
   isWalkOnly,
@@ -21,7 +22,6 @@ import { getStation, type TransitData } from '@/features/transit-data/domain/tra
 
 import type { Commute } from './commute';
 import { type CommuteWindow, findCommuteWindow } from './commute-window';
-import { findNextItineraries } from './next-itineraries';
 
 export interface CommuteRoute {
   readonly fromId: string;
@@ -83,9 +83,11 @@ function findResumingDeparture(
   data: TransitData,
   route: CommuteRoute,
   date: LocalDate,
+  now: Instant,
 ): Instant | undefined {
   for (const serviceDate of listServiceDates(addLocalDays(date, 1))) {
-    const [first] = findNextItineraries(data, { ...route, departAt: toInstant(serviceDate, 0) });
+    const departAt = Math.max(now, toInstant(serviceDate, 0));
+    const [first] = findTripItineraries(data, { ...route, departAt, count: 1 });
     if (first !== undefined) return getDepartureInstant(first);
   }
   return undefined;
@@ -110,26 +112,30 @@ function explainNoTrain(
 function getRouteStatus(
   data: TransitData,
   route: CommuteRoute,
-  windowStart: Instant,
+  { start, end }: CommuteWindow,
   now: Instant,
 ): CommuteStatus {
-  const departAt = Math.max(windowStart, now);
-  const [next, following] = findNextItineraries(data, { ...route, departAt });
-  if (next === undefined) {
-    const date = getLocalDate(departAt);
+  const date = getLocalDate(start);
+  const [next, following] = findTripItineraries(data, {
+    ...route,
+    departAt: Math.max(start, now),
+    count: 2,
+  });
+  // After midnight the next train may be the morning's first, which is of no use to this window.
+  if (next === undefined || (next.serviceDate > date && getDepartureInstant(next) >= end)) {
     const reason = explainNoTrain(data, route, date);
     return {
       status: 'no_train',
       route,
       date,
       reason,
-      resumesAt: findResumingDeparture(data, route, date),
+      resumesAt: findResumingDeparture(data, route, date, now),
     };
   }
   if (isWalkOnly(next)) {
     return { status: 'walk', route, minutes: (next.arrival - next.departure) / MINUTE_SECONDS };
   }
-  if (now < windowStart) return { status: 'upcoming', route, next };
+  if (now < start) return { status: 'upcoming', route, next };
 
   const lastAt = findLastDeparture(data, { ...route, serviceDate: next.serviceDate });
   const isLastNear =
@@ -146,20 +152,16 @@ function getRouteStatus(
 /** Decides what the commute card shows for `window`, in its direction or the opposite one. */
 export function getCommuteStatus(
   data: TransitData,
-  { commute, start }: CommuteWindow,
+  window: CommuteWindow,
   now: Instant,
   isReversed = false,
 ): CommuteStatus {
-  const { fromId, toId } = commute;
+  const { fromId, toId } = window.commute;
   if (!data.stationsById.has(fromId) || !data.stationsById.has(toId)) {
     return { status: 'station_removed' };
   }
-  return getRouteStatus(
-    data,
-    isReversed ? { fromId: toId, toId: fromId } : { fromId, toId },
-    start,
-    now,
-  );
+  const route = isReversed ? { fromId: toId, toId: fromId } : { fromId, toId };
+  return getRouteStatus(data, route, window, now);
 }
 
 /** Returns the lines of the commute's next itinerary, or none when its window has no train. */

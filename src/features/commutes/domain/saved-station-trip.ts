@@ -1,11 +1,10 @@
 import type { Instant } from '@/core/time/time';
 import type { Profile } from '@/features/profile/domain/profile';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import type { Itinerary } from '@/features/routing/domain/itinerary';
 import type { RiderStation } from '@/features/stations/domain/rider-station';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
-
-import { findNextItineraries } from './next-itineraries';
 
 export type SavedStationTrip =
   | { readonly status: 'nearby' }
@@ -49,10 +48,11 @@ export function getSavedStationTrip(
   const origin = nearest ?? findAssumedOrigin(data, query);
   if (origin?.region !== destination.region) return { status: 'no_route' };
 
-  const [itinerary] = findNextItineraries(data, {
+  const [itinerary] = findTripItineraries(data, {
     fromId: origin.id,
     toId: destination.id,
     departAt: now,
+    count: 1,
   });
   return itinerary === undefined
     ? { status: 'no_train', fromId: origin.id }
