@@ -1,7 +1,7 @@
 # Other names that riders type, by the ids in stations.yaml and places.yaml. Model-labelled.
 # Search needs no alias for accents, a word of the name, a common abbreviation or the kind of place.
 stations:
-  jose-de-alencar: [Centro de Fortaleza, Downtown Fortaleza]
+  jose-de-alencar: [Centro de Fortaleza, Downtown Fortaleza, Fortaleza City Centre]
   porangabussu: [Porangabuçu]
   juscelino-kubitschek: [JK]
   vila-pery: [Vila Peri]

@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000004-52531102
-rules: 000005-356b68a8
+timetable: 000005-04bf34d2
+rules: 000006-34fec84d

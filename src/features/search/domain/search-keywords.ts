@@ -4,11 +4,10 @@ import type { Destination } from './destination';
 import type { SearchWord } from './search-words';
 
 const STATION_KEYWORDS = 'estação metrô metrofor trem vlt station subway train';
-const HOSPITAL_KEYWORDS = 'hospital emergência emergency';
 
 /** What riders call any place of a kind, in Portuguese and English. */
 const KIND_KEYWORDS: Readonly<Record<PlaceKind, string>> = {
-  airport: 'aeroporto airport',
+  airport: 'aeroporto airport terminal',
   beach: 'praia beach',
   bus_terminal: 'terminal ônibus bus',
   church: 'igreja church',
@@ -16,13 +15,13 @@ const KIND_KEYWORDS: Readonly<Record<PlaceKind, string>> = {
   culture: 'cultura culture',
   government: 'governo government',
   health: 'saúde health',
-  mall: 'shopping mall',
+  mall: 'shopping mall center centre',
   market: 'mercado market',
   museum: 'museu museum',
   park: 'parque park',
   school: 'escola colégio school',
   square: 'praça square',
-  stadium: 'estádio stadium',
+  stadium: 'estádio futebol stadium football soccer',
   theatre: 'teatro theatre theater',
   university: 'universidade faculdade university college',
 };
@@ -59,6 +58,7 @@ const WORD_KEYWORDS = new Map(
     feirinha: 'feira fair',
     fotografia: 'photography',
     ifce: 'instituto federal ceará',
+    geral: 'general',
     industria: 'industry',
     infantil: 'criança children',
     inss: 'previdência social',
@@ -79,6 +79,7 @@ const WORD_KEYWORDS = new Map(
     posto: 'ubs clinic',
     praca: 'pça',
     prefeitura: 'city town hall',
+    pronto: 'emergência emergency',
     rodoviaria: 'rodoviário bus coach station',
     sangue: 'doar blood donation',
     santa: 'sta',
@@ -87,7 +88,8 @@ const WORD_KEYWORDS = new Map(
     uece: 'universidade estadual ceará',
     ufc: 'universidade federal ceará',
     ufca: 'universidade federal cariri',
-    upa: 'unidade pronto atendimento',
+    universitario: 'university',
+    upa: 'unidade pronto atendimento emergência emergency',
     urca: 'universidade regional cariri',
     uva: 'universidade estadual vale acaraú',
     vila: 'vl',
@@ -99,6 +101,6 @@ export function getKeywordText(destination: Destination, nameWords: readonly Sea
   const keywords = nameWords.flatMap(({ spelling }) => WORD_KEYWORDS.get(spelling) ?? []);
   if (destination.type === 'station') return [STATION_KEYWORDS, ...keywords].join(' ');
   const { kind, category } = destination.place;
-  if (category === 'hospital') keywords.push(HOSPITAL_KEYWORDS);
+  if (category === 'hospital') keywords.push('hospital');
   return [KIND_KEYWORDS[kind], ...keywords].join(' ');
 }
