@@ -1,10 +1,12 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 
 import type { NotificationTarget } from '@/core/devices/notification-scheduler';
 import { useOpenWebPage } from '@/core/navigation/use-open-web-page';
 
 /** Returns a function that opens the screen or the web page that a notification points to. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
+  // The imported `router` throws during the first render's effects, when a launch tap arrives.
+  const router = useRouter();
   const openWebPage = useOpenWebPage();
   return (target) => {
     if (target.type === 'route') router.navigate(target.href);
