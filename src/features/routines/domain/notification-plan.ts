@@ -1,11 +1,11 @@
 import type { Language } from '@/core/i18n/messages';
-import { type Instant, MINUTE_MS } from '@/core/time/time';
+import { DAY_MS, type Instant, MINUTE_MS } from '@/core/time/time';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import { type DepartureReminder, listUpcomingReminders } from './departure-reminder';
-import { listOccurrences } from './occurrences';
+import { listOccurrences, WEEK_MS } from './occurrences';
 import type { PlannedNotification } from './planned-notification';
 import { buildReminderNotification } from './reminder-notification';
 import type { Routine } from './routine';
@@ -40,16 +40,21 @@ function listRoutineNotifications(
   { data, routines, language }: NotificationState,
   now: Instant,
 ): PlannedNotification[] {
-  const occurrences: { routine: Routine; departAt: Instant; deliverAt: Instant }[] = [];
-  for (const routine of routines.filter(({ enabled }) => enabled)) {
-    const { weekdays, departTime, notifyBeforeMin } = routine;
-    let count = 0;
-    for (const departAt of listOccurrences(weekdays, departTime, now - MAX_DUE_DURATION_MS)) {
-      occurrences.push({ routine, departAt, deliverAt: departAt - notifyBeforeMin * MINUTE_MS });
-      if (++count > MAX_PLAN_LENGTH) break;
-    }
-  }
+  const enabledRoutines = routines.filter(({ enabled }) => enabled);
+  const weeklyCount = enabledRoutines.flatMap(({ weekdays }) => weekdays).filter(Boolean).length;
+  if (weeklyCount === 0) return [];
+  // Enough weeks to fill the plan, and a day for later departures that notify earlier.
+  const endAt = now + Math.ceil(MAX_PLAN_LENGTH / weeklyCount) * WEEK_MS + DAY_MS;
 
+  const occurrences = enabledRoutines.flatMap((routine) =>
+    listOccurrences(routine.weekdays, routine.departTime, now - MAX_DUE_DURATION_MS, endAt).map(
+      (departAt) => ({
+        routine,
+        departAt,
+        deliverAt: departAt - routine.notifyBeforeMin * MINUTE_MS,
+      }),
+    ),
+  );
   const notifications: PlannedNotification[] = [];
   for (const { routine, departAt } of sortByDelivery(occurrences)) {
     const notification = getRoutineNotification(data, routine, departAt, language);
@@ -99,7 +104,12 @@ export function findNextRoutineNotification(
   language: Language,
 ): RoutineNotification | undefined {
   const startAt = now + routine.notifyBeforeMin * MINUTE_MS + 1;
-  const [departAt] = listOccurrences(routine.weekdays, routine.departTime, startAt);
+  const [departAt] = listOccurrences(
+    routine.weekdays,
+    routine.departTime,
+    startAt,
+    startAt + WEEK_MS,
+  );
   return departAt === undefined
     ? undefined
     : getRoutineNotification(data, routine, departAt, language);

@@ -1,4 +1,5 @@
 import { getItem, memoizeByObject } from '@/core/collections';
+import { getOrCompute } from '@/core/get-or-compute';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { capitalizeText, formatDuration, formatList } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
@@ -59,7 +60,7 @@ function describeTrains(
     later.length > 0 ? messages.laterTrains(formatList(laterTimes, language)) : messages.lastTrain,
   );
   const title = first.isEstimate ? messages.estimatedTrainAt(time) : messages.trainAt(time);
-  return { title, body: sentences.join(' ') };
+  return { title, body: sentences.join('\n') };
 }
 
 function describeTripDay(
@@ -118,7 +119,8 @@ function buildRoutineNotification(
     kind: 'routine',
     departAt,
     summary: title,
-    title: name === '' ? capitalizeText(title) : `${name}: ${title}`,
+    // The time comes first, because the system cuts a long title.
+    title: capitalizeText(name === '' ? title : `${title} · ${name}`),
     body,
     channel: 'reminders',
     target: { type: 'route', href },
@@ -138,12 +140,7 @@ export function getRoutineNotification(
   departAt: Instant,
   language: Language,
 ): RoutineNotification {
-  const cache = getNotificationCache(data)(routine);
-  const key = `${language} ${departAt}`;
-  let notification = cache.get(key);
-  if (notification === undefined) {
-    notification = buildRoutineNotification(data, routine, departAt, language);
-    cache.set(key, notification);
-  }
-  return notification;
+  return getOrCompute(getNotificationCache(data)(routine), `${language} ${departAt}`, () =>
+    buildRoutineNotification(data, routine, departAt, language),
+  );
 }

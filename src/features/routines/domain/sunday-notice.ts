@@ -1,5 +1,6 @@
-import { getItem, memoizeByObject } from '@/core/collections';
-import { formatWeekday } from '@/core/i18n/format';
+import { getItem, groupItems, memoizeByObject } from '@/core/collections';
+import { getOrCompute } from '@/core/get-or-compute';
+import { formatList, formatWeekday } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
 import { ROUTES } from '@/core/navigation/routes';
 import {
@@ -14,24 +15,46 @@ import {
   parseClockTime,
   toInstant,
 } from '@/core/time/time';
-import { findEarliestResumingDeparture } from '@/features/timetable/domain/departures';
+import {
+  type Departure,
+  findEarliestResumingDeparture,
+} from '@/features/timetable/domain/departures';
 import { getLineService } from '@/features/timetable/domain/line-service';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import { formatDay } from './format';
+import { WEEK_DAY_COUNT } from './occurrences';
 import type { PlannedNotification } from './planned-notification';
 
 export const SUNDAY_NOTICE_TIME = '18:00';
-const WEEK_DAY_COUNT = 7;
 /** The notices stop after this many weeks in which the app has not run. */
 const PLANNED_WEEK_COUNT = 4;
 
-/** The network's first departure is at one of these stations. */
-const listOriginIds = memoizeByObject(({ timetable }: TransitData) => [
-  ...new Set(timetable.patterns.map(({ stationIds }) => getItem(stationIds, 0))),
-]);
+/** A region's first departure is at a station where some trip starts. */
+const listOriginIdsByRegion = memoizeByObject((data: TransitData) => {
+  const originIds = new Set(
+    data.timetable.patterns.map(({ stationIds }) => getItem(stationIds, 0)),
+  );
+  return [...groupItems(originIds, (stationId) => getStation(data, stationId).region).values()];
+});
+
+const getFirstTrainCache = memoizeByObject((_data: TransitData) => new Map<string, Departure[]>());
+
+/** Returns the first train of `station`, or of each region that resumes first, earliest first. */
+function listFirstTrains(
+  data: TransitData,
+  station: Station | undefined,
+  sunday: LocalDate,
+): Departure[] {
+  return getOrCompute(getFirstTrainCache(data), `${sunday} ${station?.id ?? ''}`, () => {
+    const departures = (station === undefined ? listOriginIdsByRegion(data) : [[station.id]])
+      .flatMap((stationIds) => findEarliestResumingDeparture(data, stationIds, sunday) ?? [])
+      .sort((a, b) => a.at - b.at);
+    return departures.filter(({ serviceDate }) => serviceDate === departures[0]?.serviceDate);
+  });
+}
 
 function buildSundayNotice(
   data: TransitData,
@@ -42,23 +65,26 @@ function buildSundayNotice(
   const isClosed = data.timetable.lines
     .filter((line) => station === undefined || line.region === station.region)
     .every((line) => getLineService(data, line.id, sunday).status === 'closed');
-  if (!isClosed) return undefined;
-  const stationIds = station === undefined ? listOriginIds(data) : [station.id];
-  const first = findEarliestResumingDeparture(data, stationIds, sunday);
-  if (first === undefined) return undefined;
+  const trains = isClosed ? listFirstTrains(data, station, sunday) : [];
+  const resumeDate = trains[0]?.serviceDate;
+  if (resumeDate === undefined) return undefined;
 
   const messages = notificationMessages[language];
-  const isThisWeek = countDaysBetween(sunday, first.serviceDate) < WEEK_DAY_COUNT;
-  const resumes = messages.resumes(
-    (isThisWeek ? formatWeekday : formatDay)(first.serviceDate, language),
-    formatClockTime(first.seconds),
-    getStation(data, first.stationId).name,
+  const isThisWeek = countDaysBetween(sunday, resumeDate) < WEEK_DAY_COUNT;
+  const times = trains.map(
+    ({ seconds, stationId }) =>
+      `${formatClockTime(seconds)} (${station?.name ?? getStation(data, stationId).region})`,
   );
+  const resumes = messages.resumes(
+    (isThisWeek ? formatWeekday : formatDay)(resumeDate, language),
+    formatList(times, language),
+  );
+  const isEstimate = trains.some((train) => train.isEstimate);
   return {
     id: `sunday/${sunday}`,
     kind: 'sunday',
     title: messages.sundayTitle,
-    body: first.isEstimate ? `${resumes} ${messages.resumesUnconfirmed}` : resumes,
+    body: isEstimate ? `${resumes} ${messages.resumesUnconfirmed}` : resumes,
     channel: 'announcements',
     target: { type: 'route', href: ROUTES.home },
     deliverAt: toInstant(sunday, parseClockTime(SUNDAY_NOTICE_TIME)),

@@ -1,17 +1,18 @@
 import { getItem, groupItems } from '@/core/collections';
 import { capitalizeText, formatList } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
-import { DAY_MS, formatInstantTime, getLocalDate } from '@/core/time/time';
+import { formatInstantTime, getLocalDate } from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import { formatDay, formatRoute } from './format';
+import { WEEK_MS } from './occurrences';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 import type { TrainChange } from './train-changes';
 import { getTrainHref } from './train-href';
 
 /** A change of the regular timetable is still news to a rider who opens the app days later. */
-const RECURRING_CHANGE_DURATION_MS = 7 * DAY_MS;
+const RECURRING_CHANGE_DURATION_MS = WEEK_MS;
 
 function describeTimes({ previous, current }: TrainChange, language: Language): string {
   const messages = notificationMessages[language];

@@ -11,7 +11,7 @@ import type { WeeklyTrip } from '@/core/validation/weekly-trip';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import type { DepartureReminder } from './departure-reminder';
-import { listOccurrences } from './occurrences';
+import { listOccurrences, WEEK_MS } from './occurrences';
 import type { Routine } from './routine';
 import { findClosestTrain, listTrains, type Train, type TrainRoute } from './trains';
 
@@ -42,11 +42,15 @@ export interface TrainChange {
   readonly hasLaterChanges: boolean;
 }
 
-const COMPARED_PERIOD_MS = 28 * DAY_MS;
+const COMPARED_PERIOD_MS = 4 * WEEK_MS;
+
+/** Starts a day back, because a window that has opened can still have trains ahead. */
+function listComparedTimes({ weekdays }: WeeklyTrip, time: string, now: Instant): Instant[] {
+  return listOccurrences(weekdays, time, now - DAY_MS, now + COMPARED_PERIOD_MS);
+}
 
 function* listRoutineTrains({ previousData, now }: DataUpdate, routine: Routine): Generator<Train> {
-  for (const departAt of listOccurrences(routine.weekdays, routine.departTime, now - DAY_MS)) {
-    if (departAt > now + COMPARED_PERIOD_MS) return;
+  for (const departAt of listComparedTimes(routine, routine.departTime, now)) {
     const [train] = listTrains(previousData, routine, departAt);
     if (train !== undefined) yield train;
   }
@@ -56,11 +60,10 @@ function* listCommuteTrains(
   { previousData, now }: DataUpdate,
   commute: WindowedTrip,
 ): Generator<Train> {
-  const { weekdays, windowStart, windowEnd } = commute;
+  const { windowStart, windowEnd } = commute;
   const windowSeconds =
     (parseClockTime(windowEnd) - parseClockTime(windowStart) + DAY_SECONDS) % DAY_SECONDS;
-  for (const startAt of listOccurrences(weekdays, windowStart, now - DAY_MS)) {
-    if (startAt > now + COMPARED_PERIOD_MS) return;
+  for (const startAt of listComparedTimes(commute, windowStart, now)) {
     for (const train of listTrains(previousData, commute, startAt)) {
       if (train.departAt > startAt + windowSeconds * SECOND_MS) break;
       yield train;

@@ -88,13 +88,15 @@ export function findClosestTrain(
   route: TrainRoute,
   departAt: Instant,
 ): Train | undefined {
-  const getShift = (train: Train): number => Math.abs(train.departAt - departAt);
-  let closest: Train | undefined;
-  for (const train of listTrains(data, route, departAt - MAX_TRAIN_SHIFT_MS)) {
-    if (train.departAt > departAt + MAX_TRAIN_SHIFT_MS) break;
-    // On a tie the earlier train wins, so the rider misses neither.
-    if (closest === undefined || getShift(train) < getShift(closest)) closest = train;
+  const [next] = listTrains(data, route, departAt);
+  const nextShift = next === undefined ? Infinity : next.departAt - departAt;
+  if (nextShift === 0) return next;
+
+  // On a tie the earlier train wins, so that the rider misses neither.
+  let earlier: Train | undefined;
+  for (const train of listTrains(data, route, departAt - Math.min(nextShift, MAX_TRAIN_SHIFT_MS))) {
     if (train.departAt >= departAt) break;
+    earlier = train;
   }
-  return closest;
+  return earlier ?? (nextShift <= MAX_TRAIN_SHIFT_MS ? next : undefined);
 }

@@ -32,8 +32,7 @@ export const notificationMessages = defineMessages({
     removedTitle: (time: string) => `The ${time} train is no longer in the timetable`,
     seeAlternatives: 'Tap to see other trains.',
     sundayTitle: 'No service today',
-    resumes: (day: string, time: string, station: string) =>
-      `Resumes ${day} ${time} at ${station}.`,
+    resumes: (day: string, times: string) => `Resumes ${day} ${times}.`,
     resumesUnconfirmed: 'That day’s timetable is not published, so the time is an estimate.',
     changedTitle: 'Your train changed',
     departureMoved: (time: string, previousTime: string) =>
@@ -80,7 +79,7 @@ export const notificationMessages = defineMessages({
     removedTitle: (time) => `O trem das ${time} saiu dos horários`,
     seeAlternatives: 'Toque para ver outros trens.',
     sundayTitle: 'Hoje não tem trem',
-    resumes: (day, time, station) => `Volta ${day}, ${time}, em ${station}.`,
+    resumes: (day, times) => `Volta ${day}, ${times}.`,
     resumesUnconfirmed: 'O horário desse dia não foi publicado: é uma estimativa.',
     changedTitle: 'Seu trem mudou',
     departureMoved: (time, previousTime) => `sai às ${time} em vez de ${previousTime}`,
