@@ -1897,7 +1897,7 @@ places:
     kind: health
     lat: -3.762692
     lon: -38.532409
-    neighbourhood: Vila Uniăo
+    neighbourhood: Vila União
     city: Fortaleza
     osm: node/9644392018
   terminal-financas:
@@ -3103,7 +3103,7 @@ places:
     kind: government
     lat: -3.771897
     lon: -38.537178
-    neighbourhood: Vila Uniăo
+    neighbourhood: Vila União
     city: Fortaleza
     osm: way/1109823703
   eemti-professora-carmesina-ferreira-gomes:

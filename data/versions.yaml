@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000005-04bf34d2
-rules: 000006-34fec84d
+timetable: 000006-2ef546c5
+rules: 000007-7b57069c

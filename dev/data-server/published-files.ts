@@ -53,7 +53,10 @@ export function createRetimedFiles(): PublishedFiles {
     ...pattern,
     timings: pattern.timings.map((timing) => ({
       ...timing,
-      startTimes: timing.startTimes.map((time) => time + RETIMED_DELAY_MINUTES * MINUTE_SECONDS),
+      starts: timing.starts.map(({ serviceId, times }) => ({
+        serviceId,
+        times: times.map((time) => time + RETIMED_DELAY_MINUTES * MINUTE_SECONDS),
+      })),
     })),
   }));
   return serializeFiles(

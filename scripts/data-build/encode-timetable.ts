@@ -1,5 +1,9 @@
 import { getItem, groupItems } from '@/core/collections';
-import type { TimetableFile, TripTiming } from '@/features/transit-data/data/timetable-schema';
+import type {
+  PatternRecord,
+  TimetableFile,
+  TripTiming,
+} from '@/features/transit-data/data/timetable-schema';
 import type { SourceRef } from '@/features/transit-data/domain/source-ref';
 import type {
   BikeStation,
@@ -23,7 +27,7 @@ export interface TimetableFacts extends Omit<
   readonly integrations: readonly Omit<Integration, 'paid'>[];
 }
 
-function getTiming({ arrivals, departures }: TripTimes): Omit<TripTiming, 'startTimes'> {
+function getTiming({ arrivals, departures }: TripTimes): Omit<TripTiming, 'starts'> {
   const dwellTimes = departures.map((seconds, index) => seconds - getItem(arrivals, index));
   return {
     departureOffsets: departures.map((seconds) => seconds - getItem(departures, 0)),
@@ -31,14 +35,29 @@ function getTiming({ arrivals, departures }: TripTimes): Omit<TripTiming, 'start
   };
 }
 
-function encodeTimings(trips: readonly TripTimes[]): TripTiming[] {
-  const getStartTime = (trip: TripTimes): number => getItem(trip.departures, 0);
-  const sortedTrips = [...trips].sort((a, b) => getStartTime(a) - getStartTime(b));
-  const groups = groupItems(sortedTrips, (trip) => JSON.stringify(getTiming(trip)));
-  return [...groups.values()].map((group) => ({
-    ...getTiming(getItem(group, 0)),
-    startTimes: group.map(getStartTime),
+function encodeTimings(patterns: TimetableFacts['patterns']): TripTiming[] {
+  const trips = patterns.flatMap((pattern) =>
+    pattern.trips.map((trip) => ({
+      serviceId: pattern.serviceId,
+      startTime: getItem(trip.departures, 0),
+      timing: getTiming(trip),
+    })),
+  );
+  return [...groupItems(trips, (trip) => JSON.stringify(trip.timing)).values()].map((group) => ({
+    ...getItem(group, 0).timing,
+    starts: [...groupItems(group, (trip) => trip.serviceId)].map(([serviceId, serviceTrips]) => ({
+      serviceId,
+      times: serviceTrips.map((trip) => trip.startTime).sort((a, b) => a - b),
+    })),
   }));
+}
+
+function encodePatterns(patterns: TimetableFacts['patterns']): PatternRecord[] {
+  const groups = groupItems(patterns, ({ lineId, stationIds }) => [lineId, ...stationIds].join());
+  return [...groups.values()].map((group) => {
+    const { lineId, directionId, stationIds } = getItem(group, 0);
+    return { lineId, directionId, stationIds, timings: encodeTimings(group) };
+  });
 }
 
 function encodeStations(
@@ -74,10 +93,7 @@ export function encodeTimetable(facts: TimetableFacts): object {
   return {
     ...facts,
     ...encodeStations(facts.stations),
-    patterns: facts.patterns.map(({ trips, ...pattern }) => ({
-      ...pattern,
-      timings: encodeTimings(trips),
-    })),
+    patterns: encodePatterns(facts.patterns),
     places: {
       ...encodePoints(places),
       aliases: places.map((place) => place.aliases),

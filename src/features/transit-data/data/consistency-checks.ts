@@ -43,15 +43,15 @@ export function followsLine(
 }
 
 function isTimingValid(timing: TripTiming, stationCount: number): boolean {
-  const { startTimes, departureOffsets, dwellTimes } = timing;
+  const { starts, departureOffsets, dwellTimes } = timing;
   if (departureOffsets.length !== stationCount || departureOffsets[0] !== 0) return false;
-  const lastTime =
-    getItem(startTimes, startTimes.length - 1) + getItem(departureOffsets, stationCount - 1);
-  if (lastTime > MAX_DAY_SECONDS) return false;
+  const maxStartTime = MAX_DAY_SECONDS - getItem(departureOffsets, stationCount - 1);
+  if (starts.some(({ times }) => getItem(times, times.length - 1) > maxStartTime)) return false;
+  if (new Set(starts.map((start) => start.serviceId)).size < starts.length) return false;
   if (dwellTimes === undefined) return true;
 
   // A train arrives no earlier than it left the previous station, or than the service day began.
-  const dayStartOffset = -getItem(startTimes, 0);
+  const dayStartOffset = -Math.min(...starts.map(({ times }) => getItem(times, 0)));
   return (
     dwellTimes.length === stationCount &&
     dwellTimes.every(
@@ -66,17 +66,14 @@ function* checkServices(file: TimetableFile, linesById: Map<string, LineRecord>)
     if (end < start) yield `services: "${serviceId}" ends on ${end}, before its start ${start}`;
   }
   const serviceIds = new Set(file.services.map((service) => service.serviceId));
-  yield* checkKnown(
-    'patterns.serviceId',
-    file.patterns.map((pattern) => pattern.serviceId),
-    serviceIds,
-  );
   for (const [index, { lineId, stationIds, directionId, timings }] of file.patterns.entries()) {
     if (!followsLine(stationIds, linesById.get(lineId)?.stationIds ?? [], directionId)) {
       yield `patterns[${index}].stationIds: not in the order of line "${lineId}", direction ${directionId}`;
     }
+    const startServiceIds = timings.flatMap(({ starts }) => starts.map((start) => start.serviceId));
+    yield* checkKnown(`patterns[${index}].timings.starts.serviceId`, startServiceIds, serviceIds);
     if (!timings.every((timing) => isTimingValid(timing, stationIds.length))) {
-      yield `patterns[${index}].timings: expected ${stationIds.length} ascending times within 48 hours`;
+      yield `patterns[${index}].timings: expected ${stationIds.length} ascending times within 48 hours, once per service`;
     }
   }
 }

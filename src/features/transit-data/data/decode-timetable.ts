@@ -33,31 +33,37 @@ function decodeStations({ lines, stations, stationSources }: TimetableFile): Sta
 }
 
 /** A trip's id depends only on its route and start, so it survives a change to other trips. */
-function expandTrips({ serviceId, lineId, stationIds, timings }: PatternRecord): Trip[] {
+function expandTrips({ lineId, stationIds, timings }: PatternRecord, serviceId: string): Trip[] {
   const idPrefix = `${serviceId}/${lineId}/${stationIds[0]}/${stationIds.at(-1)}/`;
-  return timings
-    .flatMap(({ startTimes, departureOffsets, dwellTimes }) =>
-      startTimes.map((startTime) => {
-        const departures = departureOffsets.map((offset) => startTime + offset);
-        const arrivals = dwellTimes?.map((dwell, index) => getItem(departures, index) - dwell);
-        return { id: idPrefix + startTime, arrivals: arrivals ?? departures, departures };
-      }),
-    )
-    .sort((a, b) => getItem(a.departures, 0) - getItem(b.departures, 0));
+  const trips: Trip[] = [];
+  for (const { starts, departureOffsets, dwellTimes } of timings) {
+    for (const startTime of starts.find((start) => start.serviceId === serviceId)?.times ?? []) {
+      const departures = departureOffsets.map((offset) => startTime + offset);
+      const arrivals = dwellTimes?.map((dwell, index) => getItem(departures, index) - dwell);
+      trips.push({ id: idPrefix + startTime, arrivals: arrivals ?? departures, departures });
+    }
+  }
+  // The trips of one timing are already in order.
+  if (timings.length > 1) trips.sort((a, b) => getItem(a.departures, 0) - getItem(b.departures, 0));
+  return trips;
 }
 
-function decodePattern(record: PatternRecord): TripPattern {
-  const { serviceId, lineId, directionId, stationIds } = record;
-  let trips: Trip[] | undefined;
-  return {
-    serviceId,
-    lineId,
-    directionId,
-    stationIds,
-    get trips() {
-      return (trips ??= expandTrips(record));
-    },
-  };
+/** Returns one pattern for each service that has trips in `record`. */
+function decodePatterns(record: PatternRecord): TripPattern[] {
+  const { lineId, directionId, stationIds, timings } = record;
+  const serviceIds = timings.flatMap(({ starts }) => starts.map((start) => start.serviceId));
+  return [...new Set(serviceIds)].map((serviceId) => {
+    let trips: Trip[] | undefined;
+    return {
+      serviceId,
+      lineId,
+      directionId,
+      stationIds,
+      get trips() {
+        return (trips ??= expandTrips(record, serviceId));
+      },
+    };
+  });
 }
 
 function decodePlaces({ places }: TimetableFile): Place[] {
@@ -95,7 +101,7 @@ export function decodeTimetable(file: TimetableFile): Timetable {
     lines: file.lines,
     stations: decodeStations(file),
     services: file.services,
-    patterns: file.patterns.map(decodePattern),
+    patterns: file.patterns.flatMap(decodePatterns),
     integrations: file.integrations.map((item) => ({ ...item, paid: item.priceCents > 0 })),
     get places() {
       return (places ??= decodePlaces(file));

@@ -57,6 +57,16 @@ export function isLongitude(value: unknown): value is number {
   return typeof value === 'number' && value >= -180 && value <= 180;
 }
 
+export function isPoint(value: unknown): value is [number, number] {
+  return (
+    Array.isArray(value) && value.length === 2 && isLongitude(value[0]) && isLatitude(value[1])
+  );
+}
+
+export function isTextOrEmpty(value: unknown): value is string {
+  return value === '' || isText(value);
+}
+
 export const isCents = createIntegerGuard(0, 100_000);
 export const isDaySeconds = createIntegerGuard(0, MAX_DAY_SECONDS);
 export const isTransferMinutes = createIntegerGuard(0, 60);

@@ -25,7 +25,9 @@ import {
   isLatitude,
   isLocalizedText,
   isLongitude,
+  isPoint,
   isSourceRef,
+  isTextOrEmpty,
   isText,
   isTransferMinutes,
   isYear,
@@ -44,15 +46,16 @@ import {
 
 /** The trips of a pattern that take the same time between stations. */
 export interface TripTiming {
-  /** Each trip's first departure, ascending. */
-  readonly startTimes: readonly DaySeconds[];
+  /** Each trip's first departure, ascending. A service is listed at most once. */
+  readonly starts: readonly { readonly serviceId: string; readonly times: readonly DaySeconds[] }[];
   /** Seconds from the start, parallel to the pattern's `stationIds`. The first is 0. */
   readonly departureOffsets: readonly number[];
   /** Seconds that the train waits at each station before it departs. Absent when all are 0. */
   readonly dwellTimes?: readonly number[];
 }
 
-export type PatternRecord = Omit<TripPattern, 'trips'> & {
+/** One stop sequence, with its trips in every service. */
+export type PatternRecord = Omit<TripPattern, 'serviceId' | 'trips'> & {
   readonly timings: readonly TripTiming[];
 };
 
@@ -63,16 +66,6 @@ export interface StationRecord extends Omit<
 > {
   readonly sourceIndex: number;
   readonly accessibilitySourceIndex?: number;
-}
-
-function isPoint(value: unknown): value is [number, number] {
-  return (
-    Array.isArray(value) && value.length === 2 && isLongitude(value[0]) && isLatitude(value[1])
-  );
-}
-
-function isTextOrEmpty(value: unknown): value is string {
-  return value === '' || isText(value);
 }
 
 function isWeekdayFlags(value: unknown): value is boolean[] {
@@ -145,13 +138,12 @@ const servicesSchema = createListSchema<ServiceDay>({
 });
 
 const isTripTiming = createRecordGuard<TripTiming>({
-  startTimes: isAscendingTimes,
+  starts: createArrayGuard(createRecordGuard({ serviceId: isText, times: isAscendingTimes }), 1),
   departureOffsets: isAscendingTimes,
   dwellTimes: createOptionalGuard(createArrayGuard(isDaySeconds)),
 });
 
 const patternsSchema = createListSchema<PatternRecord>({
-  serviceId: isText,
   lineId: isText,
   directionId: createEnumGuard([0, 1]),
   stationIds: isStationSequence,
@@ -169,7 +161,7 @@ const integrationsSchema = createListSchema<Omit<Integration, 'paid'>>({
 });
 
 const pointColumns = {
-  ids: createColumnSchema(isId),
+  ids: createColumnSchema(isText),
   names: createColumnSchema(isText),
   lats: createColumnSchema(isLatitude),
   lons: createColumnSchema(isLongitude),

@@ -36,14 +36,20 @@ export function createArrayGuard<Item>(isItem: TypeGuard<Item>, minLength = 0): 
     Array.isArray(value) && value.length >= minLength && value.every(isItem);
 }
 
+function findInvalidField<Fields>(
+  guards: FieldGuards<Fields>,
+  record: Readonly<Record<string, unknown>>,
+): string | undefined {
+  for (const name in guards) {
+    if (!guards[name](record[name])) return name;
+  }
+  return undefined;
+}
+
 /** Ignores unknown fields, so that a later file can add some. */
 export function createRecordGuard<Fields>(guards: FieldGuards<Fields>): TypeGuard<Fields> {
-  const fields = Object.entries<TypeGuard<unknown>>(guards).map(([name, isValid]) => ({
-    name,
-    isValid,
-  }));
   return (value): value is Fields =>
-    isObject(value) && fields.every(({ name, isValid }) => isValid(value[name]));
+    isObject(value) && findInvalidField(guards, value) === undefined;
 }
 
 /** A schema for an array of scalars. */
@@ -64,11 +70,9 @@ export function createListSchema<Fields>(guards: FieldGuards<Fields>): z.ZodMini
       if (!Array.isArray(input)) return 'expected an array';
       const index = input.findIndex((item) => !isItem(item));
       const item: unknown = input[index];
-      const [name] =
-        Object.entries<TypeGuard<unknown>>(guards).find(
-          ([fieldName, isValid]) => !isObject(item) || !isValid(item[fieldName]),
-        ) ?? [];
-      return `item ${index} has an invalid "${name}"`;
+      return isObject(item)
+        ? `item ${index} has an invalid "${findInvalidField(guards, item)}"`
+        : `item ${index} is not an object`;
     },
   });
 }
