@@ -1,15 +1,20 @@
 import type { WalkEstimate } from '@/core/geo/geo';
 import type { Instant } from '@/core/time/time';
+import type { Place } from '@/features/transit-data/domain/timetable';
 
 export interface PlanTime {
   readonly type: 'depart' | 'arrive';
   readonly at: Instant;
 }
 
+/** The walk from a trip's last station to the place that is its destination. */
+export interface FinalWalk extends WalkEstimate {
+  readonly place: Place;
+}
+
 export interface PlanRequest {
   readonly fromId: string;
   readonly toId: string;
   readonly time: PlanTime;
-  /** From `toId` to the place that is the destination. */
-  readonly finalWalk?: WalkEstimate;
+  readonly finalWalk?: FinalWalk;
 }

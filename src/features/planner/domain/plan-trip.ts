@@ -19,38 +19,32 @@ export type Plan =
   | { readonly status: 'different_regions' }
   | ({ readonly status: 'empty' } & EmptyPlan);
 
-export const RESULT_COUNT = 4;
-const TWO_PART_RESULT_COUNT = 2;
+export const RESULT_PAGE_SIZE = 3;
 
 function searchItineraries(
   data: TransitData,
   { fromId, toId, time, finalWalk }: PlanRequest,
-  limits: { readonly count: number; readonly maxTransferCount: number },
+  count: number,
+  maxTransferCount: number,
 ): Itinerary[] {
-  const query = { fromId, toId, ...limits };
+  const query = { fromId, toId, count, maxTransferCount };
   if (time.type === 'depart') return findItineraries(data, { ...query, departAt: time.at });
   const arriveBy = time.at - (finalWalk?.minutes ?? 0) * MINUTE_MS;
   return findItinerariesArrivingBy(data, { ...query, arriveBy });
 }
 
-/** Returns the itineraries for `request`, best first, or the reason why there is none. */
-export function planTrip(data: TransitData, request: PlanRequest): Plan {
+/** Returns up to `count` itineraries for `request`, best first, or the reason why there is none. */
+export function planTrip(data: TransitData, request: PlanRequest, count = RESULT_PAGE_SIZE): Plan {
   const { fromId, toId } = request;
   if (fromId === toId) return { status: 'same_station' };
   if (getStation(data, fromId).region !== getStation(data, toId).region) {
     return { status: 'different_regions' };
   }
 
-  const itineraries = searchItineraries(data, request, {
-    count: RESULT_COUNT,
-    maxTransferCount: MAX_TRANSFER_COUNT,
-  });
+  const itineraries = searchItineraries(data, request, count, MAX_TRANSFER_COUNT);
   if (itineraries.length > 0) return { status: 'found', itineraries };
 
-  const longItineraries = searchItineraries(data, request, {
-    count: TWO_PART_RESULT_COUNT,
-    maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT,
-  });
+  const longItineraries = searchItineraries(data, request, count, MAX_TWO_PART_TRANSFER_COUNT);
   if (longItineraries.length > 0) return { status: 'two_parts', itineraries: longItineraries };
   return { status: 'empty', ...explainEmptyPlan(data, request) };
 }

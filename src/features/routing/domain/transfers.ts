@@ -10,6 +10,7 @@ import { SAME_LINE_TRANSFER_SECONDS } from './routing-graph';
 export interface Transfer {
   /** The station at which the rider leaves the first train. */
   readonly stationId: string;
+  readonly ride: RideLeg;
   readonly nextRide: RideLeg;
   /** Undefined between two trains of one line. */
   readonly integration: Integration | undefined;
@@ -38,6 +39,7 @@ function createTransfer(data: TransitData, ride: RideLeg, nextRide: RideLeg): Tr
       : integration.minTransferMin * MINUTE_SECONDS;
   return {
     stationId: exit.stationId,
+    ride,
     nextRide,
     integration,
     waitMinutes: Math.floor(waitSeconds / MINUTE_SECONDS),

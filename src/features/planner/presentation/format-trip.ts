@@ -1,0 +1,106 @@
+import { commonMessages } from '@/core/i18n/common-messages';
+import { formatDuration, formatMoney, formatSpokenDuration } from '@/core/i18n/format';
+import type { Language } from '@/core/i18n/messages';
+import { type DaySeconds, formatClockTime, type Instant, MINUTE_SECONDS } from '@/core/time/time';
+import {
+  getDepartureInstant,
+  isWalkOnly,
+  type RideLeg,
+  type WalkLeg,
+} from '@/features/routing/domain/itinerary';
+import { getItineraryFare } from '@/features/routing/domain/itinerary-fare';
+import { getCountdownValue } from '@/features/timetable/domain/countdown';
+import { getStation } from '@/features/transit-data/domain/transit-data';
+
+import { getFinalArrival } from '../domain/final-walk';
+import { tripMessages } from '../messages/trip-messages';
+import { endsOnFoot, type TripContext } from './trip-context';
+
+/** A text with its form for a screen reader, in which units are spelled out. */
+export interface Phrase {
+  readonly text: string;
+  readonly spoken: string;
+}
+
+export function joinSentences(parts: readonly (string | undefined)[]): string {
+  return parts.flatMap((part) => part?.replace(/\.$/, '') ?? []).join('. ');
+}
+
+/** Prevents a line break inside `R$ 3,60`, `21 min` or `1,5 km`. */
+export function keepAmountsTogether(text: string): string {
+  return text.replace(/(R\$|\d) (?=\d|min\b|k?m\b)/g, '$1\u00A0');
+}
+
+/** Counts between the minutes that the clock shows, so that the duration agrees with the times. */
+export function countMinutes(start: DaySeconds, end: DaySeconds): number {
+  return Math.floor(end / MINUTE_SECONDS) - Math.floor(start / MINUTE_SECONDS);
+}
+
+/** Passes the written and the spoken form of `minutes` to `buildText`. */
+export function phraseDuration(
+  minutes: number,
+  language: Language,
+  buildText: (duration: string) => string = (duration) => duration,
+): Phrase {
+  return {
+    text: buildText(formatDuration(minutes)),
+    spoken: buildText(formatSpokenDuration(minutes, language)),
+  };
+}
+
+export function formatFare(cents: number | undefined, language: Language): string {
+  if (cents === undefined) return tripMessages[language].unknownFare;
+  return cents === 0 ? tripMessages[language].free : formatMoney(cents);
+}
+
+export function formatTotalFare({ data, itinerary, language }: TripContext): string {
+  if (isWalkOnly(itinerary)) return tripMessages[language].onFoot;
+  return formatFare(getItineraryFare(data, itinerary).totalCents, language);
+}
+
+/** Formats as `towards Iate`. */
+export function formatDirection({ data, language }: TripContext, ride: RideLeg): string {
+  return `${commonMessages[language].towards} ${getStation(data, ride.terminusId).name}`;
+}
+
+/** Formats as `08:41 → 09:35`, with `~` before an arrival that is an estimate. */
+export function phraseTimes(trip: TripContext): Phrase {
+  const { itinerary, finalWalk, language } = trip;
+  const departure = formatClockTime(itinerary.departure);
+  const arrival = formatClockTime(getFinalArrival(itinerary, finalWalk));
+  const spoken = tripMessages[language].spokenTimes(departure, arrival);
+  return itinerary.isEstimate || endsOnFoot(trip)
+    ? {
+        text: `${departure} → ~${arrival}`,
+        spoken: `${spoken}, ${commonMessages[language].estimate}`,
+      }
+    : { text: `${departure} → ${arrival}`, spoken };
+}
+
+export function phraseTripDuration({ itinerary, finalWalk, language }: TripContext): Phrase {
+  const minutes = countMinutes(itinerary.departure, getFinalArrival(itinerary, finalWalk));
+  return phraseDuration(minutes, language);
+}
+
+/** Returns undefined for a walk alone, and when the departure is an hour or more away. */
+export function phraseCountdown(
+  { itinerary, language }: TripContext,
+  now: Instant,
+): Phrase | undefined {
+  if (isWalkOnly(itinerary)) return undefined;
+  const { hasLeft, leavesNow, leavesIn } = tripMessages[language];
+  const departAt = getDepartureInstant(itinerary);
+  if (departAt < now) return { text: hasLeft, spoken: hasLeft };
+  const countdown = getCountdownValue(departAt, now);
+  if (countdown.type === 'now') return { text: leavesNow, spoken: leavesNow };
+  return countdown.type === 'minutes'
+    ? phraseDuration(countdown.minutes, language, leavesIn)
+    : undefined;
+}
+
+export function phraseWalkLeg({ data, language }: TripContext, walk: WalkLeg): Phrase {
+  const { name } = getStation(data, walk.toId);
+  return phraseDuration(countMinutes(walk.departure, walk.arrival), language, (duration) =>
+    tripMessages[language].walkTo(duration, name),
+  );
+}
