@@ -17,8 +17,7 @@ async function getLocalUri(assetId: number): Promise<string> {
   return localUri;
 }
 
-/** The system may empty the cache, so this runs on every launch. */
-export async function prepareMapAssets(): Promise<MapAssetUrls> {
+async function prepareMapAssets(): Promise<MapAssetUrls> {
   // A local asset is named by its hash, while a style finds glyphs by font and range.
   const directory = new Directory(Paths.cache, 'map-glyphs');
   directory.create({ idempotent: true });
@@ -30,4 +29,18 @@ export async function prepareMapAssets(): Promise<MapAssetUrls> {
     tiles: `pmtiles://${await getLocalUri(tiles)}`,
     glyphs: `${directory.uri.replace(/\/$/, '')}/{fontstack}-{range}.pbf`,
   };
+}
+
+let assetUrlsPromise: Promise<MapAssetUrls> | undefined;
+
+/**
+ * Prepares the files once per launch: the system may have emptied the cache, and copying again
+ * would delete glyphs that an open map is reading. After a failure the next call tries again.
+ */
+export function loadMapAssetUrls(): Promise<MapAssetUrls> {
+  assetUrlsPromise ??= prepareMapAssets().catch((error: unknown) => {
+    assetUrlsPromise = undefined;
+    throw error;
+  });
+  return assetUrlsPromise;
 }

@@ -3,27 +3,12 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
 import type { MapAssetUrls, MapViewProps } from '@/core/devices/map-view';
 
-import { prepareMapAssets } from './map-assets';
+import { loadMapAssetUrls } from './map-assets';
 
 type AssetState =
   | { readonly status: 'loading' }
   | { readonly status: 'ready'; readonly urls: MapAssetUrls }
   | { readonly status: 'failed' };
-
-/** Shared by every map: copying the glyphs again would delete files that an open map is reading. */
-let sharedAssetState: Promise<AssetState> | undefined;
-
-function loadAssetState(): Promise<AssetState> {
-  sharedAssetState ??= prepareMapAssets().then(
-    (urls) => ({ status: 'ready', urls }),
-    () => {
-      // The next map tries again.
-      sharedAssetState = undefined;
-      return { status: 'failed' };
-    },
-  );
-  return sharedAssetState;
-}
 
 export function MaplibreMapView({
   createStyle,
@@ -41,7 +26,10 @@ export function MaplibreMapView({
   }, [assets, createStyle]);
 
   useEffect(() => {
-    void loadAssetState().then(setAssets);
+    loadMapAssetUrls().then(
+      (urls) => setAssets({ status: 'ready', urls }),
+      () => setAssets({ status: 'failed' }),
+    );
   }, []);
 
   if (mapStyle === undefined) return null;
