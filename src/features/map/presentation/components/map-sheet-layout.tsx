@@ -1,10 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Coordinates } from '@/core/geo/geo';
+import { getStationHref } from '@/core/navigation/routes';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { createStylesHook } from '@/core/theme/use-theme';
 
@@ -23,6 +25,8 @@ interface MapSheetLayoutProps {
   readonly mapHeightRatio?: number;
   /** Fixed above the home bar. */
   readonly footer?: ReactNode;
+  /** Called for a tap on a station of the map. By default its screen opens. */
+  readonly onPressStation?: (stationId: string) => void;
   /** The sheet's scrolling content. It gets side margins and no gaps. */
   readonly children: ReactNode;
 }
@@ -66,6 +70,7 @@ export function MapSheetLayout({
   controls,
   mapHeightRatio = 0.3,
   footer,
+  onPressStation = (stationId) => router.push(getStationHref(stationId)),
   children,
 }: MapSheetLayoutProps): ReactElement {
   const styles = useStyles();
@@ -114,7 +119,12 @@ export function MapSheetLayout({
   return (
     <View style={styles.screen}>
       <View style={styles.stage} onLayout={measureStage}>
-        <TransitMap subject={subject} riderPosition={riderPosition} viewport={viewport} />
+        <TransitMap
+          subject={subject}
+          riderPosition={riderPosition}
+          viewport={viewport}
+          onPressStation={onPressStation}
+        />
         <MapAttribution sheetPosition={sheetPosition} expandedPosition={controlsBottom} />
         <View
           style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}

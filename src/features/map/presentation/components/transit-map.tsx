@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +6,6 @@ import type { MapAssetUrls } from '@/core/devices/map-view';
 import { useDevices } from '@/core/devices/use-devices';
 import type { Coordinates } from '@/core/geo/geo';
 import { useMessages } from '@/core/i18n/use-messages';
-import { getStationHref } from '@/core/navigation/routes';
 import { useTheme } from '@/core/theme/use-theme';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
@@ -28,6 +26,7 @@ interface TransitMapProps {
   readonly subject: MapSubject;
   readonly riderPosition?: Coordinates;
   readonly viewport: MapViewport;
+  readonly onPressStation: (stationId: string) => void;
 }
 
 const CAMERA_DURATION_MS = 450;
@@ -45,7 +44,12 @@ function roundPosition({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
-export function TransitMap({ riderPosition, viewport, ...props }: TransitMapProps): ReactElement {
+export function TransitMap({
+  riderPosition,
+  viewport,
+  onPressStation,
+  ...props
+}: TransitMapProps): ReactElement {
   const { MapView } = useDevices();
   const data = useTransitData();
   const theme = useTheme();
@@ -62,9 +66,9 @@ export function TransitMap({ riderPosition, viewport, ...props }: TransitMapProp
   const includesRider = subject.type === 'stations' && subject.includesRider === true;
   const framedRider = includesRider && riderPosition ? roundPosition(riderPosition) : undefined;
 
-  function openPressedStation(point: Coordinates, zoom: number): void {
+  function reportPressedStation(point: Coordinates, zoom: number): void {
     const station = findPressedStation(data, point, zoom);
-    if (station !== undefined) router.navigate(getStationHref(station.id));
+    if (station !== undefined) onPressStation(station.id);
   }
 
   return (
@@ -81,7 +85,7 @@ export function TransitMap({ riderPosition, viewport, ...props }: TransitMapProp
         camera={fitCamera(listFramedPoints(data, focus, framedRider), viewport)}
         cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
         limits={getMapLimits(data, focus.region)}
-        onPress={openPressedStation}
+        onPress={reportPressedStation}
       />
     </View>
   );

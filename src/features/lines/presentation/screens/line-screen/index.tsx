@@ -6,6 +6,7 @@ import { Section } from '@/core/components/section';
 import { Column, Row } from '@/core/components/stack';
 import { useMessages } from '@/core/i18n/use-messages';
 import { NotFoundScreen } from '@/core/screens/not-found-screen';
+import { AnnouncementBanner } from '@/features/announcements/presentation/components/announcement-banner';
 import { MapSheetLayout } from '@/features/map/presentation/components/map-sheet-layout';
 import { usePosition } from '@/features/stations/presentation/use-rider-station';
 import { LineBadge } from '@/features/transit-data/presentation/components/line-badge';
@@ -49,6 +50,7 @@ export function LineScreen({ lineId }: { readonly lineId: string }): ReactElemen
           </Row>
         </Column>
         <TodayCard line={line} />
+        <AnnouncementBanner lineIds={[lineId]} />
         <Section title={messages.stations}>
           <LineDiagram line={line} />
           <SourceLine source={line.source} />

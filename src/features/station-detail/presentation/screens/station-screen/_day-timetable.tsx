@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
+import { IconLabel } from '@/core/components/icon-label';
 import { formatWeekday } from '@/core/i18n/format';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { ROUTES } from '@/core/navigation/routes';
@@ -97,7 +98,12 @@ export function DayTimetable(props: DayTimetableProps): ReactElement {
     <>
       {status === 'unconfirmed' && <Banner title={messages.estimateTitle} text={estimateReason} />}
       {status === 'running' && operation !== undefined && (
-        <Banner variant="neutral" icon={CalendarClock} text={operation.title[language]} />
+        <IconLabel
+          icon={CalendarClock}
+          variant="label"
+          tone="text"
+          text={operation.title[language]}
+        />
       )}
       <HourTable departures={departures} terminusId={direction.terminusId} />
       <SourceLine source={service.source} />

@@ -9,6 +9,7 @@ import { Column, Row } from '@/core/components/stack';
 import { useMessages } from '@/core/i18n/use-messages';
 import { getPlannerHref } from '@/core/navigation/routes';
 import { NotFoundScreen } from '@/core/screens/not-found-screen';
+import { AnnouncementBanner } from '@/features/announcements/presentation/components/announcement-banner';
 import { NearestBikeStationRow } from '@/features/bikes/presentation/components/nearest-bike-station-row';
 import { MapSheetLayout } from '@/features/map/presentation/components/map-sheet-layout';
 import { AccessibilitySummary } from '@/features/stations/presentation/components/accessibility-summary';
@@ -55,6 +56,7 @@ function StationDetails({ station }: { readonly station: Station }): ReactElemen
             onPress={() => router.push(getPlannerHref({ fromId: station.id }))}
           />
         </Row>
+        <AnnouncementBanner lineIds={station.lineIds} />
       </Column>
       <TimetableSection stationId={station.id} />
       <ConnectionsSection stationId={station.id} />
@@ -82,6 +84,8 @@ function StationMapLayout({
       riderPosition={usePosition()}
       mapHeightRatio={MAP_HEIGHT_RATIO}
       controls={<BackButton variant="floating" />}
+      // The screen changes its station, so that taps do not pile up screens with a map each.
+      onPressStation={(id) => router.setParams({ id })}
     >
       {children}
     </MapSheetLayout>
