@@ -1,8 +1,7 @@
 import { parseInstant } from '@tests/support/instants';
 
-import { parseClockTime } from '@/core/time/time';
+import { loadDataWithLateSaturdayTrain } from '@tests/support/transit-data';
 import { loadBundledData } from '@/features/transit-data/data/bundled-data';
-import { indexTransitData } from '@/features/transit-data/domain/transit-data';
 
 import { getLineDay } from './line-day';
 
@@ -21,17 +20,9 @@ test.each([
 });
 
 test("a line runs on Sunday until Saturday's last train arrives", () => {
-  const times = [parseClockTime('23:50'), parseClockTime('24:20')];
-  const latePattern = {
-    serviceId: 'saturday',
-    lineId: 'sul',
-    directionId: 0,
-    stationIds: ['maracanau', 'benfica'],
-    trips: [{ id: 'late', arrivals: times, departures: times }],
-  };
-  const lateData = indexTransitData({ ...data.timetable, patterns: [latePattern] }, data.rules);
+  const lateData = loadDataWithLateSaturdayTrain('24:19');
 
-  expect(getLineDay(lateData, 'sul', parseInstant('2027-01-17 00:10'))).toMatchObject({
+  expect(getLineDay(lateData, 'sul', parseInstant('2027-01-17 00:25'))).toMatchObject({
     status: 'running',
     hours: { serviceDate: '2027-01-16' },
   });
