@@ -50,18 +50,18 @@ export function BikeShareSection({
   }
 
   const regionStation = station ?? (position && findRiderStations(data, position)[0]?.station);
-  const options = [
-    ...(position === undefined ? [] : [{ value: 'position', title: messages.nearYou }]),
-    ...(station === undefined
-      ? []
-      : [{ value: 'station', title: messages.nearStation(station.name) }]),
-    { value: 'other', title: messages.chooseStation },
-  ];
+  const positionOptions = position ? [{ value: 'position', title: messages.nearYou }] : [];
+  const stationOptions = station
+    ? [
+        { value: 'station', title: station.name, label: messages.nearStation(station.name) },
+        { value: 'other', title: messages.changeStation },
+      ]
+    : [{ value: 'other', title: messages.chooseStation }];
   return (
     <Section title={messages.bikeShare}>
       <ChipGroup
         label={messages.bikeShare}
-        options={options}
+        options={[...positionOptions, ...stationOptions]}
         value={station === undefined ? 'position' : 'station'}
         onChange={(value) => (value === 'position' ? onClearStation() : onChooseStation())}
       />

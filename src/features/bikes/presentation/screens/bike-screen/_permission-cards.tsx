@@ -6,12 +6,11 @@ import { Card } from '@/core/components/card';
 import { SentenceView } from '@/core/components/sentence-view';
 import { Column, Row } from '@/core/components/stack';
 import { formatList } from '@/core/i18n/format';
-import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useLanguage } from '@/core/i18n/use-messages';
 import { spacing } from '@/core/theme/tokens';
 import { getLocalDate, type Instant, toServiceSeconds } from '@/core/time/time';
 import { useNow } from '@/core/time/use-now';
 import { groupLinesByBikePermission, type LineGroup } from '@/features/bikes/domain/line-groups';
-import { bikeMessages } from '@/features/bikes/messages';
 import { formatBikePermission } from '@/features/bikes/presentation/format-bike-permission';
 import { getLine } from '@/features/transit-data/domain/transit-data';
 import { LineBadges } from '@/features/transit-data/presentation/components/line-badge';
@@ -60,7 +59,6 @@ function PermissionAnswer({ lineIds, permission, now }: PermissionCardProps): Re
 
 function PermissionCard(props: PermissionCardProps): ReactElement {
   const language = useLanguage();
-  const { specialOperation } = useMessages(bikeMessages);
   const { date, windows, rule, operation } = props.permission.day;
   return (
     <Card>
@@ -76,7 +74,9 @@ function PermissionCard(props: PermissionCardProps): ReactElement {
       )}
       {(rule ?? operation) !== undefined && (
         <Column style={styles.sources}>
-          {operation && <SourceLine source={operation.source} subject={specialOperation} />}
+          {operation && (
+            <SourceLine source={operation.source} subject={operation.title[language]} />
+          )}
           {rule && <SourceLine source={rule.source} />}
         </Column>
       )}

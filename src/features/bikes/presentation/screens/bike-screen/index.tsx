@@ -36,18 +36,24 @@ export function BikeScreen({ StationPicker }: BikeScreenProps): ReactElement {
   // Choosing another station for bike share does not reorder the cards above it.
   const [firstRegion, ...otherRegions] = listRegions(data, (linkedStation ?? riderStation)?.region);
 
+  const bikeShare = (
+    <BikeShareSection
+      chosenStation={stationId === undefined ? undefined : data.stationsById.get(stationId)}
+      onChooseStation={() => setIsPickerOpen(true)}
+      onClearStation={() => setStationId(undefined)}
+    />
+  );
+
   return (
     <Page title={messages.title}>
+      {/* A link from a station asks for the bike share near it. */}
+      {linkedStation !== undefined && bikeShare}
       {firstRegion !== undefined && (
         <Section title={messages.question}>
           <PermissionCards region={firstRegion} />
         </Section>
       )}
-      <BikeShareSection
-        chosenStation={stationId === undefined ? undefined : data.stationsById.get(stationId)}
-        onChooseStation={() => setIsPickerOpen(true)}
-        onClearStation={() => setStationId(undefined)}
-      />
+      {linkedStation === undefined && bikeShare}
       {otherRegions.map((region) => (
         <Section key={region} title={messages.regionQuestion(region)}>
           <PermissionCards region={region} />

@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
+import { AppIcon } from '@/core/components/app-icon';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Page } from '@/core/components/page';
 import { Section } from '@/core/components/section';
-import { Column } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/stack';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useOpenWebPage } from '@/core/navigation/use-open-web-page';
 import { NotFoundScreen } from '@/core/screens/not-found-screen';
@@ -45,10 +47,13 @@ export function FareCardScreen({ riderRegion }: { readonly riderRegion?: string 
         )
       }
     >
-      <Column gap="sm">
+      <Column gap="md">
         {card.lineIds.length > 0 && <LineBadges lineIds={card.lineIds} />}
         {card.terms.map((term, index) => (
-          <AppText key={index}>{term[language]}</AppText>
+          <Row key={index} gap="md">
+            <AppIcon icon={Info} tone="secondaryText" />
+            <AppText variant="callout">{term[language]}</AppText>
+          </Row>
         ))}
       </Column>
       {card.documents.length > 0 && <DocumentChecklist documents={card.documents} />}

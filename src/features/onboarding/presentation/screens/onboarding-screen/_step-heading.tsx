@@ -6,7 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { RailIllustration } from '@/core/components/rail-illustration';
@@ -26,14 +26,25 @@ const ILLUSTRATIONS: Readonly<Record<OnboardingStep, ComponentProps<typeof RailI
   notifications: { icon: BellRing, strokes: ['green', 'red'] },
 };
 
+const MAX_ILLUSTRATION_HEIGHT = 200;
+
+const styles = StyleSheet.create({
+  // Takes a tall phone's spare height, which brings the answers nearer to the thumb.
+  illustration: { flexGrow: 1, maxHeight: MAX_ILLUSTRATION_HEIGHT },
+});
+
 export function StepHeading({ step }: { readonly step: OnboardingStep }): ReactElement {
   const { title, subtitle } = useMessages(onboardingMessages).steps[step];
   const isLargeText = useIsLargeText();
   // A step is not a route, so the system does not announce it.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <Column gap="lg">
-      {!isLargeText && <RailIllustration {...ILLUSTRATIONS[step]} />}
+    <>
+      {!isLargeText && (
+        <Column justify="center" style={styles.illustration}>
+          <RailIllustration {...ILLUSTRATIONS[step]} />
+        </Column>
+      )}
       <Column gap="xs">
         <AppText variant="title" role="heading">
           {title}
@@ -42,6 +53,6 @@ export function StepHeading({ step }: { readonly step: OnboardingStep }): ReactE
           {subtitle}
         </AppText>
       </Column>
-    </Column>
+    </>
   );
 }

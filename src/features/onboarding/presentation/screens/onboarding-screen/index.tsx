@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { BackButton } from '@/core/components/back-button';
@@ -20,14 +20,20 @@ import { StepContent } from './_step-content';
 import { StepHeading } from './_step-heading';
 import { useOnboarding } from './_use-onboarding';
 
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+
 export function OnboardingScreen(): ReactElement {
+  const router = useRouter();
   const messages = useMessages(onboardingMessages);
   const { hasCompletedOnboarding } = useProfile();
   const { step, stepIndex, lastStepIndex, answers, advance, stepBack, skip } = useOnboarding();
 
-  useEffect(() => {
-    if (hasCompletedOnboarding) router.dismissTo(ROUTES.home);
-  }, [hasCompletedOnboarding]);
+  // A plain effect would run before the router is ready when a link launches the app here.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasCompletedOnboarding) router.dismissTo(ROUTES.home);
+    }, [hasCompletedOnboarding, router]),
+  );
 
   const isWelcome = step === 'welcome';
   const navigation = (
@@ -55,7 +61,7 @@ export function OnboardingScreen(): ReactElement {
       trailing={skipButton}
       footer={footer}
     >
-      <Column gap="lg">
+      <Column gap="lg" style={styles.content}>
         <StepHeading step={step} />
         <StepContent step={step} answers={answers} onAnswer={advance} />
       </Column>

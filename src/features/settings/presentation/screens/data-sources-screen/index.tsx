@@ -6,12 +6,16 @@ import { DividedList } from '@/core/components/divided-list';
 import { Page } from '@/core/components/page';
 import { Column } from '@/core/components/stack';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { aboutMessages } from '@/features/settings/about-messages';
 import { SourceLine } from '@/features/transit-data/presentation/components/source-line';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
-const styles = StyleSheet.create({ credit: { paddingTop: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  credit: { paddingTop: spacing.lg },
+  // A source without a link takes the same height as one with.
+  source: { minHeight: sizes.touchTarget },
+});
 
 export function DataSourcesScreen(): ReactElement {
   const language = useLanguage();
@@ -28,7 +32,9 @@ export function DataSourcesScreen(): ReactElement {
                 {licence === undefined ? messages.noDataLicence : messages.dataLicence(licence)}
               </AppText>
             </Column>
-            <SourceLine source={source} />
+            <Column justify="center" style={styles.source}>
+              <SourceLine source={source} />
+            </Column>
           </Column>
         ))}
       </DividedList>
