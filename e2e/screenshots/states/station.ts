@@ -1,6 +1,3 @@
-import type { Page } from '@playwright/test';
-
-import type { Language } from '@/core/i18n/messages';
 import { stationDetailMessages } from '@/features/station-detail/messages';
 
 import { scrollSheetTo } from '../../support/sheet';
@@ -8,30 +5,29 @@ import type { ScreenState } from '../screen-state';
 
 const WEEKDAY = '2027-01-12T07:19';
 
-function showSection(
-  section: 'timetable' | 'connections' | 'accessibility' | 'nearby' | 'about',
-): (page: Page, language: Language) => Promise<void> {
-  return (page, language) =>
-    scrollSheetTo(page, language, stationDetailMessages[language][section]);
-}
+type SectionName = 'timetable' | 'connections' | 'accessibility' | 'nearby' | 'about';
 
 function createState(
   name: string,
   stationId: string,
   now: string,
-  section?: Parameters<typeof showSection>[0],
+  section?: SectionName,
 ): ScreenState {
   return {
     name: `station-${name}`,
     href: `/station/${stationId}`,
     simulation: { now },
-    prepare: section && showSection(section),
+    prepare:
+      section &&
+      ((page, language) => scrollSheetTo(page, language, stationDetailMessages[language][section])),
   };
 }
 
 export const states: readonly ScreenState[] = [
   createState('interchange', 'parangaba', WEEKDAY),
   createState('long-name', 'juscelino-kubitschek', WEEKDAY),
+  createState('shared-name', 'padre-cicero-crato', WEEKDAY),
+  createState('sunday', 'sumare', '2027-01-17T10:00'),
   createState('terminus', 'chico-da-silva', WEEKDAY),
   createState('timetable', 'parangaba', WEEKDAY, 'timetable'),
   createState('timetable-last-train', 'campo-dos-velhos', '2027-01-12T21:50', 'timetable'),

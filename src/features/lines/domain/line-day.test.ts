@@ -1,6 +1,6 @@
 import { parseInstant } from '@tests/support/instants';
-
 import { loadDataWithLateSaturdayTrain } from '@tests/support/transit-data';
+
 import { loadBundledData } from '@/features/transit-data/data/bundled-data';
 
 import { getLineDay } from './line-day';

@@ -21,7 +21,7 @@ const MAX_ZOOM = 14.5;
 const MAX_FIT_ZOOM = 12.6;
 /** Room for the labels beside the outermost stations, in points. */
 const HORIZONTAL_MARGIN = 76;
-const VERTICAL_MARGINS = { wide: 32, tall: 18 } as const;
+const VERTICAL_MARGINS = { wide: 26, tall: 12 } as const;
 const MIN_FIT_SIZE = 40;
 /** How far the centre can be panned beyond a region's stations. */
 const PAN_MARGIN_DEGREES = 0.08;

@@ -1,7 +1,7 @@
 import { parseInstant } from '@tests/support/instants';
+import { loadDataWithLateSaturdayTrain } from '@tests/support/transit-data';
 
 import { parseClockTime, toInstant } from '@/core/time/time';
-import { loadDataWithLateSaturdayTrain } from '@tests/support/transit-data';
 
 import { getCurrentServiceDate, groupDeparturesByHour, selectCurrentHours } from './day-timetable';
 

@@ -17,20 +17,20 @@ interface MapAttributionProps {
   readonly expandedPosition: number;
 }
 
-const HEIGHT = 16;
+export const ATTRIBUTION_HEIGHT = 16;
 const FADE_DISTANCE = 32;
 
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: -HEIGHT - spacing.xxs,
+    top: -ATTRIBUTION_HEIGHT - spacing.xxs,
     right: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
     pointerEvents: 'none',
   },
   // A legal notice on the map's own scale. About repeats it at the rider's text size.
-  text: { fontSize: 10, lineHeight: HEIGHT },
+  text: { fontSize: 10, lineHeight: ATTRIBUTION_HEIGHT },
 });
 
 /** Credits the map's data, just above the sheet wherever it is dragged. */

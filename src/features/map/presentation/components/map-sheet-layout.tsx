@@ -12,7 +12,7 @@ import { createStylesHook } from '@/core/theme/use-theme';
 
 import type { MapSubject } from '../../domain/map-subject';
 import { useIsScreenReaderEnabled } from '../use-is-screen-reader-enabled';
-import { MapAttribution } from './map-attribution';
+import { ATTRIBUTION_HEIGHT, MapAttribution } from './map-attribution';
 import { SheetBackground, SheetHandle } from './sheet-parts';
 import { TransitMap } from './transit-map';
 
@@ -96,11 +96,13 @@ export function MapSheetLayout({
     () => [collapsedHeight, openingHeight, '100%'],
     [collapsedHeight, openingHeight],
   );
+  // The expanded sheet hides the map, so the camera stays as it was at the opening snap point.
+  const sheetHeight = snapIndex === SNAP_INDEXES.collapsed ? collapsedHeight : openingHeight;
   const viewport = {
     width: windowSize.width,
     height: stageHeight,
     coveredTop: controlsBottom,
-    coveredBottom: snapIndex === SNAP_INDEXES.collapsed ? collapsedHeight : openingHeight,
+    coveredBottom: sheetHeight + ATTRIBUTION_HEIGHT,
   };
 
   const isExpanded = snapIndex === SNAP_INDEXES.expanded;

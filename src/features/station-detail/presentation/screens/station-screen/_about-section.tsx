@@ -18,15 +18,14 @@ import { stationDetailMessages } from '../../../messages';
 export function AboutSection({ station }: { readonly station: Station }): ReactElement {
   const data = useTransitData();
   const messages = useMessages(stationDetailMessages);
+  const { address, city } = station;
   return (
     <Section title={messages.about}>
       <DividedList>
         <ListRow
           icon={MapPin}
-          title={station.address}
-          subtitle={
-            station.isUnderground ? `${station.city} · ${messages.underground}` : station.city
-          }
+          title={address.includes(city) ? address : `${address} – ${city}`}
+          subtitle={station.isUnderground ? messages.underground : undefined}
         />
         {station.lineIds.map((lineId) => (
           <ListRow

@@ -30,6 +30,9 @@ const MAP_HEIGHT_RATIO = 0.27;
 
 function StationDetails({ station }: { readonly station: Station }): ReactElement {
   const messages = useMessages(stationDetailMessages);
+  const isNameShared = useTransitData().timetable.stations.some(
+    ({ id, name }) => name === station.name && id !== station.id,
+  );
   return (
     <Column gap="xl">
       <Column gap="sm">
@@ -38,6 +41,11 @@ function StationDetails({ station }: { readonly station: Station }): ReactElemen
             <AppText variant="title" role="heading">
               {station.name}
             </AppText>
+            {isNameShared && (
+              <AppText variant="label" tone="secondaryText">
+                {station.city}
+              </AppText>
+            )}
             <AccessibilitySummary station={station} />
           </Column>
           <StarButton station={station} />

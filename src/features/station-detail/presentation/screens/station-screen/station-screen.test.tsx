@@ -90,6 +90,12 @@ test('a transfer on foot names the other station and the train that can be caugh
   expect(screen.getByLabelText('towards Caucaia, can still catch, 07:45')).toBeOnTheScreen();
 });
 
+test('a station that shares its name shows its city', async () => {
+  await renderStation('padre-cicero-crato');
+
+  expect(screen.getByText('Crato')).toBeOnTheScreen();
+});
+
 test('accessibility lists what the station has and lacks', async () => {
   await renderStation('maracanau');
 
