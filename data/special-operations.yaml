@@ -22,9 +22,6 @@ enem-second-day:
   title:
     pt: Trens de graça no segundo domingo do Enem
     en: Free trains on the second ENEM exam Sunday
-  description:
-    pt: Os trens circulam em horário especial, e ninguém paga passagem.
-    en: Trains run to a special timetable, and nobody pays a fare.
   dates: [2026-11-15]
   effect: special_service
   service: enem-2026

@@ -19,8 +19,17 @@ import { readYamlFile } from './yaml-file';
 
 export type RulesContent = Omit<RulesFile, 'formatVersion' | 'version' | 'timetableVersion'>;
 
+/** Catches last year's number in a date, with which an operation would never take effect. */
+const checkDatesFollowPublication = z.superRefine<{ dates: string[]; publishedAt: string }>(
+  ({ dates, publishedAt }, context) => {
+    const input = dates.find((date) => date < publishedAt);
+    const message = `expected dates on or after publishedAt ${publishedAt}`;
+    if (input !== undefined) context.addIssue({ code: 'custom', path: ['dates'], input, message });
+  },
+);
+
 function createLineListSchema(network: Network): z.ZodMiniType<string[]> {
-  return z.array(network.lineIdSchema).check(z.minLength(1), checkDistinct(String));
+  return z.array(network.lineIdSchema).check(z.minLength(1), checkDistinct('line', String));
 }
 
 function readSpecialOperations(
@@ -31,7 +40,7 @@ function readSpecialOperations(
   const commonFields = {
     title: translationsSchema,
     description: z.optional(translationsSchema),
-    dates: z.array(dateSchema).check(z.minLength(1), checkDistinct(String)),
+    dates: z.array(dateSchema).check(z.minLength(1), checkDistinct('date', String)),
     lines: z._default(createLineListSchema(network), Object.keys(network.lines)),
     isFareWaived: z._default(z.boolean(), false),
     bikes: z.optional(z.enum(['allowed', 'forbidden'])),
@@ -49,10 +58,10 @@ function readSpecialOperations(
   const announcements = readYamlFile(
     dataDirectory,
     'special-operations.yaml',
-    z.nullable(z.record(idSchema, announcementSchema)),
+    z.record(idSchema, announcementSchema.check(checkDatesFollowPublication)),
   );
 
-  return Object.entries(announcements ?? {}).flatMap(([id, announcement]) =>
+  return Object.entries(announcements).flatMap(([id, announcement]) =>
     announcement.dates.map((date) => ({
       id: `${id}-${date}`,
       title: announcement.title,
@@ -148,9 +157,13 @@ export function readBikeRules(dataDirectory: string, network: Network): RulesFil
     note: translationsSchema,
     source: network.sourceIdSchema,
   });
-  return readYamlFile(dataDirectory, 'bike-rules.yaml', z.array(ruleSchema)).map(
-    ({ lines, ...rule }) => ({ lineIds: lines, ...rule }),
-  );
+  const schema = z
+    .array(ruleSchema)
+    .check(checkDistinct<z.output<typeof ruleSchema>>('line', (rule) => rule.lines));
+  return readYamlFile(dataDirectory, 'bike-rules.yaml', schema).map(({ lines, ...rule }) => ({
+    lineIds: lines,
+    ...rule,
+  }));
 }
 
 export function buildRules(

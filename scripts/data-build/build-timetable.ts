@@ -107,7 +107,9 @@ function readIntegrations(dataDirectory: string, network: Network): TimetableFac
         source: network.sourceIdSchema,
       }),
     )
-    .check(checkDistinct(({ from, to }) => `${from.line} to ${to.line} at ${from.station}`));
+    .check(
+      checkDistinct('transfer', ({ from, to }) => `${from.line} to ${to.line} at ${from.station}`),
+    );
   return readYamlFile(dataDirectory, 'integrations.yaml', schema).map(
     ({ from, to, minutes, priceCents, source }) => ({
       fromLine: from.line,

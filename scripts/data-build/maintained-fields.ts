@@ -65,7 +65,12 @@ export const weeklyHoursSchema = z.array(
 export function createReferenceSchema(records: object, fileName: string): z.ZodMiniString<string> {
   return z
     .string()
-    .check(z.refine((id) => Object.hasOwn(records, id), `expected an id from data/${fileName}`));
+    .check(
+      z.refine((id) => Object.hasOwn(records, id), {
+        error: `expected an id from data/${fileName}`,
+        abort: true,
+      }),
+    );
 }
 
 /** Like `createReferenceSchema`, and replaces the id by its record. */
@@ -79,15 +84,21 @@ export function createLookupSchema<Value>(
   );
 }
 
-/** Rejects a list in which two items have the same `getKey`, and points at the second. */
+/** Rejects a list or record in which a value of `listValues` occurs twice, at the second entry. */
 export function checkDistinct<Item>(
-  getKey: (item: Item) => string,
-): z.core.$ZodCheck<readonly Item[]> {
+  valueName: string,
+  listValues: (item: Item) => string | readonly string[],
+): z.core.$ZodCheck<readonly Item[] | Readonly<Record<string, Item>>> {
   return z.superRefine((items, context) => {
-    const keys = items.map(getKey);
-    for (const [index, key] of keys.entries()) {
-      if (keys.indexOf(key) === index) continue;
-      context.addIssue({ code: 'custom', path: [index], input: key, message: 'duplicate entry' });
+    const seenValues = new Set<string>();
+    for (const [key, item] of Object.entries(items)) {
+      for (const input of [listValues(item)].flat()) {
+        if (seenValues.has(input)) {
+          const path = [Array.isArray(items) ? Number(key) : key];
+          context.addIssue({ code: 'custom', path, input, message: `duplicate ${valueName}` });
+        }
+        seenValues.add(input);
+      }
     }
   });
 }

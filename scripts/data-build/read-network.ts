@@ -71,15 +71,26 @@ export function readNetwork(dataDirectory: string): Network {
   const stations = readYamlFile(
     dataDirectory,
     'stations.yaml',
-    z.record(idSchema, z.extend(stationSchema, { accessibility, source })),
+    z
+      .record(idSchema, z.extend(stationSchema, { accessibility, source }))
+      .check(
+        checkDistinct<MaintainedStation>('gtfsStopId', ({ platforms }) =>
+          platforms.map((platform) => platform.gtfsStopId),
+        ),
+      ),
   );
   const stationIdSchema = createReferenceSchema(stations, 'stations.yaml');
 
-  const lineStations = z.array(stationIdSchema).check(z.minLength(2), checkDistinct(String));
+  const lineStations = z
+    .array(stationIdSchema)
+    .check(z.minLength(2), checkDistinct('station', String));
   const lines = readYamlFile(
     dataDirectory,
     'lines.yaml',
-    z.record(idSchema, z.extend(lineSchema, { stations: lineStations, source })),
+    z.record(idSchema, z.extend(lineSchema, { stations: lineStations, source })).check(
+      checkDistinct<MaintainedLine>('gtfsRouteId', (line) => line.gtfsRouteId),
+      checkDistinct<MaintainedLine>('shortName', (line) => line.shortName),
+    ),
   );
   const lineIdSchema = createReferenceSchema(lines, 'lines.yaml');
   return { stations, lines, sourceIdSchema: source, stationIdSchema, lineIdSchema };

@@ -11,15 +11,22 @@ const MAX_ISSUE_COUNT = 10;
 const MAX_VALUE_LENGTH = 80;
 const englishErrors = z.locales.en().localeError;
 
-/** Decodes strictly, so a file in another encoding is refused instead of garbling names. */
-function decodeUtf8(bytes: Uint8Array): string {
-  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+/** Refuses an encoding other than UTF-8, and evens out the differences that an editor hides. */
+function readText(filePath: string): string {
+  return new TextDecoder('utf-8', { fatal: true })
+    .decode(readFileSync(filePath))
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ');
 }
 
 function describeIssue(issue: z.core.$ZodIssue): string {
   const field = z.core.toDotPath(issue.path) || 'top level';
   if (issue.code === 'unrecognized_keys') return `${field}: ${issue.message}`;
-  const value = JSON.stringify(issue.input)?.slice(0, MAX_VALUE_LENGTH) ?? 'nothing';
+  // The input of a discriminator's issue is the whole object, not the field that it names.
+  const discriminator = issue.code === 'invalid_union' ? issue.discriminator : undefined;
+  const input = discriminator === undefined ? issue.input : Object(issue.input)[discriminator];
+  const value = JSON.stringify(input)?.slice(0, MAX_VALUE_LENGTH) ?? 'nothing';
   const message = issue.code === 'invalid_key' ? issue.issues[0]?.message : issue.message;
   return `${field}: ${message}; got ${value}`;
 }
@@ -33,8 +40,7 @@ export function readYamlFile<Value>(
   const fileLabel = `data/${fileName}`;
   const lineCounter = new LineCounter();
   const { document, content } = attributeErrors(fileLabel, () => {
-    const text = decodeUtf8(readFileSync(path.join(dataDirectory, fileName))).normalize();
-    const parsed = parseDocument(text, { lineCounter });
+    const parsed = parseDocument(readText(path.join(dataDirectory, fileName)), { lineCounter });
     if (parsed.errors[0] !== undefined) throw parsed.errors[0];
     return { document: parsed, content: parsed.toJS() };
   });

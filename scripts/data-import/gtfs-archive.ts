@@ -69,7 +69,9 @@ function parseTable(
           const count = header.filter((name) => name === column).length;
           if (count === 1) continue;
           const problem = count === 0 ? 'missing' : 'duplicate';
-          throw new Error(`${problem} column ${column} in the header ${JSON.stringify(header)}`);
+          throw new Error(
+            `${problem} column ${column} in row 1, which must list the GTFS names with commas: ${JSON.stringify(header)}`,
+          );
         }
         return header;
       },

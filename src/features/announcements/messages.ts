@@ -13,13 +13,14 @@ export const announcementMessages = defineMessages({
     effects: {
       closed: 'No trains',
       special_service: 'Special timetable',
-      unconfirmed: 'Different hours, times unconfirmed',
+      unconfirmed: 'Times unconfirmed',
       information: 'Notice',
     },
     fareWaived: 'Free fare',
     bikes: { allowed: 'Bikes allowed all day', forbidden: 'No bikes on board' },
     allLines: 'All lines',
-    source: (label: string, date: string) => `Source: ${label} · published ${date}`,
+    source: (label: string, publishedAt: string, checkedAt: string) =>
+      `Source: ${label}, ${publishedAt} · checked ${checkedAt}`,
     shortMonths: [
       'Jan',
       'Feb',
@@ -47,13 +48,14 @@ export const announcementMessages = defineMessages({
     effects: {
       closed: 'Sem trens',
       special_service: 'Horário especial',
-      unconfirmed: 'Horário diferente, não confirmado',
+      unconfirmed: 'Horário não confirmado',
       information: 'Comunicado',
     },
     fareWaived: 'Passagem grátis',
     bikes: { allowed: 'Bike liberada o dia todo', forbidden: 'Bike não embarca' },
     allLines: 'Todas as linhas',
-    source: (label, date) => `Fonte: ${label} · publicado ${date}`,
+    source: (label, publishedAt, checkedAt) =>
+      `Fonte: ${label}, ${publishedAt} · conferido ${checkedAt}`,
     shortMonths: [
       'jan',
       'fev',

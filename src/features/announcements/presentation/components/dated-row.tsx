@@ -33,7 +33,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.md,
   },
   highlightedTile: { backgroundColor: colors.primary },
-  content: { gap: spacing.xs },
+  content: { gap: spacing.sm },
   besideTile: { flex: 1 },
 }));
 

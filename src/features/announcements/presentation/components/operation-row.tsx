@@ -1,20 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Ban from 'lucide-react-native/icons/ban';
-import Bike from 'lucide-react-native/icons/bike';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Info from 'lucide-react-native/icons/info';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 
 import { AppIcon } from '@/core/components/app-icon';
 import { AppText } from '@/core/components/app-text';
-import { IconLabel } from '@/core/components/icon-label';
 import { Row } from '@/core/components/stack';
 import { Touchable } from '@/core/components/touchable';
 import { formatList } from '@/core/i18n/format';
-import type { Language } from '@/core/i18n/messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useOpenWebPage } from '@/core/navigation/use-open-web-page';
 import { sizes } from '@/core/theme/tokens';
@@ -28,25 +19,7 @@ import { useTransitData } from '@/features/transit-data/presentation/use-transit
 import { announcementMessages } from '../../messages';
 import { formatEventDate } from '../format-event-date';
 import { DatedRow } from './dated-row';
-
-const EFFECT_ICONS = {
-  closed: Ban,
-  special_service: CalendarClock,
-  unconfirmed: ClockAlert,
-  information: Info,
-};
-
-function listConsequences(
-  { effect, isFareWaived, bikes }: SpecialOperation,
-  language: Language,
-): { readonly icon: LucideIcon; readonly text: string }[] {
-  const messages = announcementMessages[language];
-  return [
-    { icon: EFFECT_ICONS[effect.type], text: messages.effects[effect.type] },
-    ...(isFareWaived ? [{ icon: Ticket, text: messages.fareWaived }] : []),
-    ...(bikes === undefined ? [] : [{ icon: Bike, text: messages.bikes[bikes] }]),
-  ];
-}
+import { EffectTags, listEffectTags } from './effect-tags';
 
 /** One special operation. A tap opens its original news item. */
 export function OperationRow({
@@ -64,12 +37,16 @@ export function OperationRow({
   const isUpcoming = date >= today;
   const hasAllLines = lineIds.length === data.timetable.lines.length;
   const lineNames = lineIds.map((lineId) => getLine(data, lineId).name);
-  const consequences = listConsequences(operation, language);
+  const effectTags = listEffectTags(operation, language);
   const description = isUpcoming ? operation.description?.[language] : undefined;
-  const sourceText = messages.source(operation.source.label, formatFullDate(operation.publishedAt));
+  const sourceText = messages.source(
+    operation.source.label,
+    formatFullDate(operation.publishedAt),
+    formatFullDate(operation.source.checkedAt),
+  );
   const label = [
     `${formatEventDate(date, today, language)}: ${operation.title[language]}`,
-    ...consequences.map(({ text }) => text),
+    ...effectTags.map(({ text }) => text),
     hasAllLines ? messages.allLines : formatList(lineNames, language),
     description === undefined ? sourceText : `${description} ${sourceText}`,
   ].join('. ');
@@ -80,17 +57,7 @@ export function OperationRow({
         <AppText variant="headline" weight={isUpcoming ? 'semibold' : 'medium'}>
           {operation.title[language]}
         </AppText>
-        <Row wraps>
-          {consequences.map(({ icon, text }) => (
-            <IconLabel
-              key={text}
-              icon={icon}
-              text={text}
-              variant={isUpcoming ? 'label' : 'callout'}
-              tone={isUpcoming ? 'text' : 'secondaryText'}
-            />
-          ))}
-        </Row>
+        <EffectTags tags={effectTags} isActive={isUpcoming} />
         {hasAllLines ? (
           <AppText variant="callout" tone="secondaryText">
             {messages.allLines}

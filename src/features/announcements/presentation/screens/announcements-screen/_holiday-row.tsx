@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/core/components/app-text';
 import { SentenceView } from '@/core/components/sentence-view';
+import { Column } from '@/core/components/stack';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useToday } from '@/core/time/use-now';
 import type { Holiday } from '@/features/transit-data/domain/rules';
@@ -20,10 +21,13 @@ export function HolidayRow({ holiday }: { readonly holiday: Holiday }): ReactEle
   return (
     <SentenceView label={`${date}: ${name}. ${messages.holidayUnconfirmed}`}>
       <DatedRow date={holiday.date}>
-        <AppText weight="medium">{name}</AppText>
-        <AppText variant="callout" tone="secondaryText">
-          {messages.holidayUnconfirmed}
-        </AppText>
+        <Column>
+          {' '}
+          <AppText weight="medium">{name}</AppText>
+          <AppText variant="callout" tone="secondaryText">
+            {messages.holidayUnconfirmed}
+          </AppText>
+        </Column>{' '}
       </DatedRow>
     </SentenceView>
   );
