@@ -139,7 +139,7 @@ describe('the planner', () => {
   ])('shows a way back for %s', async (href) => {
     await renderApp(href);
 
-    expect(screen.getByRole('button', { name: /Home/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Go to the home screen' })).toBeOnTheScreen();
   });
 });
 
@@ -187,6 +187,6 @@ describe('the itinerary', () => {
     await renderApp(ITINERARY_HREF, { now: parseInstant('2027-01-11 20:00') });
     await pressButton('Remind me');
 
-    expect(screen.getByText('Train at 08:11')).toBeOnTheScreen();
+    expect(screen.getByText('Remind me of the 08:11 train')).toBeOnTheScreen();
   });
 });

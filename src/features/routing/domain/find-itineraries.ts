@@ -61,21 +61,18 @@ function compareItineraries(a: Itinerary, b: Itinerary): number {
   );
 }
 
-function listDayItineraries(
-  data: TransitData,
-  query: DayQuery,
-  departAt: Instant,
+/** Calls `findNext` with the previous result until there are `count` itineraries or no more. */
+function collectItineraries(
   count: number,
+  findNext: (previous: Itinerary | undefined) => Itinerary | undefined,
 ): Itinerary[] {
   const itineraries: Itinerary[] = [];
-  let earliestDeparture = Math.ceil(toServiceSeconds(query.serviceDate, departAt));
   while (itineraries.length < count) {
-    const itinerary = findDayItinerary(data, query, earliestDeparture);
+    const itinerary = findNext(itineraries.at(-1));
     if (itinerary === undefined) break;
     itineraries.push(itinerary);
-    // A walk has no timetable, so it has no later alternatives.
+    // A walk has no timetable, so it has no alternatives at other times.
     if (isWalkOnly(itinerary)) break;
-    earliestDeparture = itinerary.departure + 1;
   }
   return itineraries;
 }
@@ -88,9 +85,13 @@ export function findItineraries(
   data: TransitData,
   { departAt, count, ...route }: DepartureQuery & { readonly count: number },
 ): Itinerary[] {
-  return searchServiceDays(departAt, getTimetableSpan(data).end, (serviceDate) =>
-    listDayItineraries(data, { ...route, serviceDate }, departAt, count),
-  )
+  const searchDay = (serviceDate: LocalDate): Itinerary[] => {
+    const start = Math.ceil(toServiceSeconds(serviceDate, departAt));
+    return collectItineraries(count, (previous) =>
+      findDayItinerary(data, { ...route, serviceDate }, previous ? previous.departure + 1 : start),
+    );
+  };
+  return searchServiceDays(departAt, getTimetableSpan(data).end, searchDay)
     .sort(compareItineraries)
     .slice(0, count);
 }
@@ -100,32 +101,22 @@ export function findBestItinerary(data: TransitData, query: DepartureQuery): Iti
   return findItineraries(data, { ...query, count: 1 })[0];
 }
 
-function listDayItinerariesArrivingBy(
-  data: TransitData,
-  query: DayQuery,
-  arriveBy: Instant,
-  count: number,
-): Itinerary[] {
-  const itineraries: Itinerary[] = [];
-  let latestArrival = Math.floor(toServiceSeconds(query.serviceDate, arriveBy));
-  while (itineraries.length < count) {
-    const itinerary = findDayItineraryArrivingBy(data, query, latestArrival);
-    if (itinerary === undefined) break;
-    itineraries.push(itinerary);
-    if (isWalkOnly(itinerary)) break;
-    latestArrival = itinerary.arrival - 1;
-  }
-  return itineraries;
-}
-
 /** Returns up to `count` itineraries that arrive by `arriveBy`, the latest departure first. */
 export function findItinerariesArrivingBy(
   data: TransitData,
   { arriveBy, count, ...route }: ArrivalQuery & { readonly count: number },
 ): Itinerary[] {
-  return searchServiceDays(arriveBy, DAY_SECONDS + NIGHT_END, (serviceDate) =>
-    listDayItinerariesArrivingBy(data, { ...route, serviceDate }, arriveBy, count),
-  )
+  const searchDay = (serviceDate: LocalDate): Itinerary[] => {
+    const deadline = Math.floor(toServiceSeconds(serviceDate, arriveBy));
+    return collectItineraries(count, (previous) =>
+      findDayItineraryArrivingBy(
+        data,
+        { ...route, serviceDate },
+        previous ? previous.arrival - 1 : deadline,
+      ),
+    );
+  };
+  return searchServiceDays(arriveBy, DAY_SECONDS + NIGHT_END, searchDay)
     .sort((a, b) => getDepartureInstant(b) - getDepartureInstant(a))
     .slice(0, count);
 }
