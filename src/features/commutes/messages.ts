@@ -3,11 +3,11 @@ import { defineMessages } from '@/core/i18n/messages';
 export const commuteMessages = defineMessages({
   en: {
     title: 'Commutes',
-    subtitle: 'Home shows the next train of each one at its time of day.',
+    subtitle: 'The main screen shows each one’s next train at its time of day.',
     add: 'Add a commute',
     addFirst: 'Add your commute',
     emptyDescription:
-      'Say where and when you travel. The right train will be on Home, even without signal.',
+      'Say where and when you travel. The main screen will show the right train, even without signal.',
     newTitle: 'New commute',
     returnTitle: 'Return commute',
     editTitle: 'Edit commute',
