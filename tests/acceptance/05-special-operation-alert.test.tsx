@@ -1,7 +1,7 @@
 import { createNewOperationFiles } from '@dev/data-server/published-files';
 import type { FakeDevices } from '@dev/fakes/create-fake-devices';
-import { act } from '@testing-library/react-native';
-import { renderApp } from '@tests/support/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { flushTasks, renderApp } from '@tests/support/render-app';
 import { publishFiles } from '@tests/support/routines';
 import { type AppOptions, startServices } from '@tests/support/start-services';
 
@@ -49,5 +49,15 @@ test('a tap opens the source link with the app open', async () => {
   const devices = await refreshInBackground();
   await openApp(devices);
   await act(() => tapNotification(devices));
+  expect(devices.links.getOpenedUrls()).toEqual([OPERATION_URL]);
+});
+
+test('with notifications denied, Home shows the operation and opens its source', async () => {
+  const devices = await refreshInBackground({ notificationPermission: 'denied' });
+  await openApp(devices);
+  await fireEvent.press(
+    screen.getByRole('button', { name: /^Sunday service \(simulated\)\. Sunday 17\/01/ }),
+  );
+  await flushTasks();
   expect(devices.links.getOpenedUrls()).toEqual([OPERATION_URL]);
 });

@@ -53,12 +53,22 @@ test('deleting the routine cancels the notification', async () => {
   expect(devices.notifications.getDelivered()).toEqual([]);
 });
 
-test('a tap opens the itinerary from a cold start', async () => {
+async function launchFromNotification() {
   const devices = await createRoutineInEditor();
   await screen.unmount();
   devices.terminateApp();
   await advanceToNotification(devices);
   devices.notifications.tap(devices.notifications.getDelivered()[0]?.id ?? '');
   await renderApp('/', { devices });
+}
+
+test('a tap opens the itinerary from a cold start', async () => {
+  await launchFromNotification();
   expect(routerScreen).toHavePathname('/itinerary');
+});
+
+test('Back leads from that itinerary to Home', async () => {
+  await launchFromNotification();
+  await pressButton('Back');
+  expect(routerScreen).toHavePathname('/');
 });

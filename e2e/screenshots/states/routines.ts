@@ -62,7 +62,7 @@ export const states: readonly ScreenState[] = [
   },
   {
     name: 'routines-due',
-    href: '/routines',
+    href: '/',
     simulation: { notifications: 'denied', now: '2027-01-12T06:50' },
     records: routineRecords,
   },

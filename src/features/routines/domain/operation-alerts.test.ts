@@ -24,6 +24,6 @@ test('an alert gives the date, the lines and the effect', () => {
     buildOperationAlert(data, operation),
   );
   expect(alerts.map(({ text }) => text.en)).toEqual([
-    { title: 'Test operation', body: 'Wednesday 13/01, Sul and Oeste. No trains.' },
+    { title: 'Test operation', body: 'Wednesday 13/01 · Sul and Oeste. No trains.' },
   ]);
 });

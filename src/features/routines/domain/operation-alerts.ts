@@ -1,10 +1,10 @@
 import { capitalizeText, formatList } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
 import { DAY_SECONDS, getLocalDate, type Instant, toInstant } from '@/core/time/time';
+import { announcementMessages } from '@/features/announcements/messages';
 import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import { getLine, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import { notificationMessages } from '../messages/notification-messages';
 import { formatDay } from './format';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 
@@ -23,15 +23,15 @@ function describeOperation(
   { title, date, lineIds, effect, isFareWaived }: SpecialOperation,
   language: Language,
 ): NotificationText {
-  const messages = notificationMessages[language];
+  const messages = announcementMessages[language];
   const lineNames = lineIds.map((lineId) => getLine(data, lineId).shortName);
   const lines =
     lineIds.length === data.linesById.size ? messages.allLines : formatList(lineNames, language);
   const sentences = [
-    `${capitalizeText(formatDay(date, language))}, ${lines}.`,
+    `${capitalizeText(formatDay(date, language))} · ${lines}.`,
     `${messages.effects[effect.type]}.`,
   ];
-  if (isFareWaived) sentences.push(messages.fareWaived);
+  if (isFareWaived) sentences.push(`${messages.fareWaived}.`);
   return { title: title[language], body: sentences.join(' ') };
 }
 

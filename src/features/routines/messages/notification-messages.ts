@@ -42,14 +42,6 @@ export const notificationMessages = defineMessages({
       `arrives at ${time} instead of ${previousTime}`,
     trainRemoved: (time: string) => `there is no ${time} train`,
     otherChanges: 'Later trains changed too.',
-    effects: {
-      closed: 'No trains',
-      special_service: 'Special timetable',
-      unconfirmed: 'Special hours, timetable not published',
-      information: 'Notice',
-    },
-    allLines: 'all lines',
-    fareWaived: 'Free fare.',
   },
   pt: {
     unknownStation: 'Estação removida',
@@ -87,13 +79,5 @@ export const notificationMessages = defineMessages({
     arrivalMoved: (time, previousTime) => `chega às ${time} em vez de ${previousTime}`,
     trainRemoved: (time) => `não há o trem das ${time}`,
     otherChanges: 'Os trens seguintes também mudaram.',
-    effects: {
-      closed: 'Sem trens',
-      special_service: 'Horário especial',
-      unconfirmed: 'Horário especial, grade não publicada',
-      information: 'Aviso',
-    },
-    allLines: 'todas as linhas',
-    fareWaived: 'Passagem gratuita.',
   },
 });

@@ -5,7 +5,7 @@ import { flushTasks, renderApp } from '@tests/support/render-app';
 import { createReminder, createRoutine, publishFiles } from '@tests/support/routines';
 import type { AppOptions, StartedApp } from '@tests/support/start-services';
 
-import { getRoutineEditorHref } from '@/core/navigation/routes';
+import { getPlannerHref, getRoutineEditorHref, getStationHref } from '@/core/navigation/routes';
 
 const reminder = createReminder('2027-01-12 07:03');
 const PREFILLED_HREF = getRoutineEditorHref({
@@ -76,6 +76,24 @@ describe('the list', () => {
     await pressControl(/may be late/);
     expect(devices.notifications.getExactAlarmSettingsOpenCount()).toBe(1);
   });
+});
+
+test("a one-off reminder is set from a station's timetable", async () => {
+  const app = await renderWithRoutine(getStationHref('maracanau'));
+  await pressControl(/^07:03/);
+  await pressControl(/^10 minutes before/, 'radio');
+  expect(listPending(app, 'reminder/')).toMatchObject([
+    { title: 'Train at 07:03', deliverAt: parseInstant('2027-01-12 06:53') },
+  ]);
+});
+
+test('a one-off reminder is set from the last way back', async () => {
+  const app = await renderWithRoutine(getPlannerHref({ fromId: 'benfica', toId: 'papicu' }));
+  await pressControl('Remind me of the 23:02 train');
+  await pressControl(/^30 minutes before/, 'radio');
+  expect(listPending(app, 'reminder/')).toMatchObject([
+    { title: 'Train at 23:02', body: expect.stringContaining('Papicu → Benfica') },
+  ]);
 });
 
 describe('a one-off reminder in the list', () => {
