@@ -4,6 +4,8 @@ import { z } from '@/core/validation/zod';
 
 import type { DataVersions } from '../domain/freshness';
 
+export const DATA_VERSIONS_KEY = 'data-versions';
+
 const dataVersionSchema = z.object({
   kind: z.enum(['timetable', 'rules']),
   version: z.string(),
@@ -14,7 +16,7 @@ const dataVersionSchema = z.object({
 export function createStoredVersions(keyValues: KeyValueStore): StoredValue<DataVersions> {
   return createStoredValue<DataVersions>(
     keyValues,
-    'data-versions',
+    DATA_VERSIONS_KEY,
     z.object({ timetable: dataVersionSchema, rules: dataVersionSchema }),
   );
 }

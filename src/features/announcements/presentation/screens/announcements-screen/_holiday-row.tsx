@@ -22,12 +22,11 @@ export function HolidayRow({ holiday }: { readonly holiday: Holiday }): ReactEle
     <SentenceView label={`${date}: ${name}. ${messages.holidayUnconfirmed}`}>
       <DatedRow date={holiday.date}>
         <Column>
-          {' '}
           <AppText weight="medium">{name}</AppText>
           <AppText variant="callout" tone="secondaryText">
             {messages.holidayUnconfirmed}
           </AppText>
-        </Column>{' '}
+        </Column>
       </DatedRow>
     </SentenceView>
   );
