@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
-import { PREVIEW_CONFIG } from './e2e/support/config';
+import { createPreviewConfig } from './e2e/support/config';
 
-export default defineConfig({ ...PREVIEW_CONFIG, testDir: 'e2e', testIgnore: 'screenshots/**' });
+export default defineConfig({
+  ...createPreviewConfig(),
+  testDir: 'e2e',
+  testIgnore: 'screenshots/**',
+});

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import type { Language } from '@/core/i18n/messages';
 
-import { PREVIEW_CONFIG } from '../support/config';
+import { createPreviewConfig } from '../support/config';
 
 export interface ScreenVariant {
   readonly language: Language;
@@ -26,7 +26,7 @@ const VARIANTS = [
 ] as const;
 
 export default defineConfig({
-  ...PREVIEW_CONFIG,
+  ...createPreviewConfig(),
   outputDir: '../../test-results/screenshots',
   projects: VARIANTS.map(({ name, viewport, colorScheme, ...variant }) => ({
     name,

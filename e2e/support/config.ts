@@ -3,8 +3,12 @@ import path from 'node:path';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
-const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+interface PreviewOptions {
+  readonly port?: number;
+  readonly expoArguments?: readonly string[];
+}
+
+const DEFAULT_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -18,31 +22,37 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** A touch phone on the preview, which is started unless it already runs on `PREVIEW_PORT`. */
-export const PREVIEW_CONFIG: PlaywrightTestConfig = {
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
-  fullyParallel: true,
-  workers: 2,
-  reporter: 'list',
-  use: {
-    baseURL: PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    actionTimeout: 15_000,
-    // Not UTC−3, so that any use of the device's zone shows.
-    timezoneId: 'Asia/Tokyo',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+/** A touch phone on the preview, which is started unless it already runs on `port`. */
+export function createPreviewConfig({
+  port = DEFAULT_PORT,
+  expoArguments = [],
+}: PreviewOptions = {}): PlaywrightTestConfig {
+  const url = `http://localhost:${port}`;
+  return {
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    fullyParallel: true,
+    workers: 2,
+    reporter: 'list',
+    use: {
+      baseURL: url,
+      viewport: { width: 390, height: 844 },
+      hasTouch: true,
+      isMobile: true,
+      actionTimeout: 15_000,
+      // Not UTC−3, so that any use of the device's zone shows.
+      timezoneId: 'Asia/Tokyo',
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+      },
     },
-  },
-  webServer: {
-    command: `npm run dev -- --port ${PREVIEW_PORT}`,
-    cwd: path.join(__dirname, '../..'),
-    url: PREVIEW_URL,
-    reuseExistingServer: process.env.CI === undefined,
-    timeout: 180_000,
-  },
-};
+    webServer: {
+      command: `npm run dev -- --localhost --port ${port} ${expoArguments.join(' ')}`,
+      cwd: path.join(__dirname, '../..'),
+      url,
+      reuseExistingServer: process.env.CI === undefined,
+      timeout: 180_000,
+    },
+  };
+}

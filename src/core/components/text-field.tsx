@@ -23,6 +23,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.lg,
     borderWidth: sizes.outline,
     borderColor: colors.surface,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
