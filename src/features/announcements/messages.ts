@@ -19,8 +19,7 @@ export const announcementMessages = defineMessages({
     fareWaived: 'Free fare',
     bikes: { allowed: 'Bikes allowed all day', forbidden: 'No bikes on board' },
     allLines: 'All lines',
-    source: (label: string, publishedAt: string, checkedAt: string) =>
-      `Source: ${label}, ${publishedAt} · checked ${checkedAt}`,
+    source: (label: string, checkedAt: string) => `Source: ${label} · checked ${checkedAt}`,
     shortMonths: [
       'Jan',
       'Feb',
@@ -54,8 +53,7 @@ export const announcementMessages = defineMessages({
     fareWaived: 'Passagem grátis',
     bikes: { allowed: 'Bike liberada o dia todo', forbidden: 'Bike não embarca' },
     allLines: 'Todas as linhas',
-    source: (label, publishedAt, checkedAt) =>
-      `Fonte: ${label}, ${publishedAt} · conferido ${checkedAt}`,
+    source: (label, checkedAt) => `Fonte: ${label} · conferido ${checkedAt}`,
     shortMonths: [
       'jan',
       'fev',

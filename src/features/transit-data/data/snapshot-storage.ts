@@ -1,7 +1,7 @@
-import type { ResultAsync } from 'neverthrow';
+import { Result, type ResultAsync } from 'neverthrow';
 
 import type { FileStore } from '@/core/devices/storage';
-import type { AppError } from '@/core/errors/app-error';
+import { type AppError, createError } from '@/core/errors/app-error';
 import { z } from '@/core/validation/zod';
 
 import { isOlderThanBundled, loadBundledSnapshot } from './bundled-data';
@@ -22,6 +22,12 @@ export interface SnapshotStorage {
 function getFileName(sequenceNumber: number): string {
   return `transit-data.${sequenceNumber}.json`;
 }
+
+/** Fails on an unknown field that is nested too deeply, which validation does not look into. */
+const serializeSnapshot = Result.fromThrowable(
+  (snapshot: Snapshot) => JSON.stringify(snapshot.json),
+  (cause) => createError('fileMalformed', cause),
+);
 
 function parseSnapshot(text: string): Snapshot | undefined {
   const json = storedJsonSchema.safeParse(parseJson(text).unwrapOr(undefined)).data;
@@ -68,8 +74,8 @@ export function createSnapshotStorage(files: FileStore): SnapshotStorage {
     save: (snapshot) =>
       listNumbersDescending().andThen((oldNumbers) => {
         const newNumber = (oldNumbers[0] ?? 0) + 1;
-        return files
-          .writeText(TEMPORARY_FILE_NAME, JSON.stringify(snapshot.json))
+        return serializeSnapshot(snapshot)
+          .asyncAndThen((text) => files.writeText(TEMPORARY_FILE_NAME, text))
           .andThen(() => files.move(TEMPORARY_FILE_NAME, getFileName(newNumber)))
           .map(async () => {
             await removeFiles(oldNumbers.filter((oldNumber) => oldNumber !== validNumber));

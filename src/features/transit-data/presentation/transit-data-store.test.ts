@@ -156,6 +156,17 @@ describe('refresh', () => {
       'fileMalformed',
     ],
     ['rules without fares', editFile(RETIMED, 'rules.json', { fares: [] }), 'fileMalformed'],
+    [
+      'a field nested too deeply to store',
+      {
+        ...RETIMED,
+        'rules.json': RETIMED['rules.json'].replace(
+          '{',
+          `{"extra":${'['.repeat(1e5)}${']'.repeat(1e5)},`,
+        ),
+      },
+      'fileMalformed',
+    ],
     ['a newer format', editFile(RETIMED, 'rules.json', { formatVersion: 2 }), 'appUpdateRequired'],
   ])('rejects %s whole', async (_, files, messageKey) => {
     const store = await launchStore();

@@ -41,7 +41,7 @@ export function OperationRow({
   const description = isUpcoming ? operation.description?.[language] : undefined;
   const sourceText = messages.source(
     operation.source.label,
-    formatFullDate(operation.publishedAt),
+
     formatFullDate(operation.source.checkedAt),
   );
   const label = [
