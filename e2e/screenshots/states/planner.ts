@@ -47,6 +47,10 @@ function tapButton(name: RegExp): (page: Page) => Promise<void> {
 
 export const states: readonly ScreenState[] = [
   createPlannerState('results', TUESDAY, TO_PAPICU),
+  createPlannerState('long-names', TUESDAY, {
+    fromId: 'expedicionarios',
+    toId: 'juscelino-kubitschek',
+  }),
   createPlannerState('place', TUESDAY, TO_HOSPITAL, WHEELCHAIR),
   createPlannerState('long-walk', TUESDAY, TO_UNIFOR),
   createPlannerState('bike', '2027-01-12 14:25', TO_PAPICU, { profile: { bike: true } }),

@@ -3,10 +3,11 @@ import { defineMessages } from '@/core/i18n/messages';
 export const itineraryMessages = defineMessages({
   en: {
     share: 'Share this trip',
-    startTravel: 'Start travel mode',
+    startTravel: 'Travel mode',
+    startTravelLabel: 'Start travel mode',
     remindMe: 'Remind me',
     planAgain: 'Next trains',
-    saveRoutine: 'Save as routine',
+    saveRoutine: 'Save routine',
     transferCount: (count: number) =>
       count === 0 ? 'direct' : count === 1 ? '1 transfer' : `${count} transfers`,
     tripLength: (duration: string) => `${duration} trip`,
@@ -36,6 +37,7 @@ export const itineraryMessages = defineMessages({
   pt: {
     share: 'Compartilhar esta viagem',
     startTravel: 'Iniciar viagem',
+    startTravelLabel: 'Iniciar viagem com aviso para descer',
     remindMe: 'Criar lembrete',
     planAgain: 'Próximos trens',
     saveRoutine: 'Salvar rotina',

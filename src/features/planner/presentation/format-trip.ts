@@ -17,7 +17,7 @@ import { tripMessages } from '../messages/trip-messages';
 import { endsOnFoot, type TripContext } from './trip-context';
 
 /** A text with its form for a screen reader, in which units are spelled out. */
-export interface Phrase {
+export interface AccessibleText {
   readonly text: string;
   readonly spoken: string;
 }
@@ -27,7 +27,7 @@ export function joinSentences(parts: readonly (string | undefined)[]): string {
 }
 
 /** Prevents a line break inside `R$ 3,60`, `21 min` or `1,5 km`. */
-export function keepAmountsTogether(text: string): string {
+export function insertNoBreakSpaces(text: string): string {
   return text.replace(/(R\$|\d) (?=\d|min\b|k?m\b)/g, '$1\u00A0');
 }
 
@@ -37,11 +37,11 @@ export function countMinutes(start: DaySeconds, end: DaySeconds): number {
 }
 
 /** Passes the written and the spoken form of `minutes` to `buildText`. */
-export function phraseDuration(
+export function formatAccessibleDuration(
   minutes: number,
   language: Language,
   buildText: (duration: string) => string = (duration) => duration,
-): Phrase {
+): AccessibleText {
   return {
     text: buildText(formatDuration(minutes)),
     spoken: buildText(formatSpokenDuration(minutes, language)),
@@ -64,7 +64,7 @@ export function formatDirection({ data, language }: TripContext, ride: RideLeg):
 }
 
 /** Formats as `08:41 → 09:35`, with `~` before an arrival that is an estimate. */
-export function phraseTimes(trip: TripContext): Phrase {
+export function formatTripTimes(trip: TripContext): AccessibleText {
   const { itinerary, finalWalk, language } = trip;
   const departure = formatClockTime(itinerary.departure);
   const arrival = formatClockTime(getFinalArrival(itinerary, finalWalk));
@@ -77,16 +77,20 @@ export function phraseTimes(trip: TripContext): Phrase {
     : { text: `${departure} → ${arrival}`, spoken };
 }
 
-export function phraseTripDuration({ itinerary, finalWalk, language }: TripContext): Phrase {
+export function formatTripDuration({
+  itinerary,
+  finalWalk,
+  language,
+}: TripContext): AccessibleText {
   const minutes = countMinutes(itinerary.departure, getFinalArrival(itinerary, finalWalk));
-  return phraseDuration(minutes, language);
+  return formatAccessibleDuration(minutes, language);
 }
 
 /** Returns undefined for a walk alone, and when the departure is an hour or more away. */
-export function phraseCountdown(
+export function formatTripCountdown(
   { itinerary, language }: TripContext,
   now: Instant,
-): Phrase | undefined {
+): AccessibleText | undefined {
   if (isWalkOnly(itinerary)) return undefined;
   const { hasLeft, leavesNow, leavesIn } = tripMessages[language];
   const departAt = getDepartureInstant(itinerary);
@@ -94,13 +98,15 @@ export function phraseCountdown(
   const countdown = getCountdownValue(departAt, now);
   if (countdown.type === 'now') return { text: leavesNow, spoken: leavesNow };
   return countdown.type === 'minutes'
-    ? phraseDuration(countdown.minutes, language, leavesIn)
+    ? formatAccessibleDuration(countdown.minutes, language, leavesIn)
     : undefined;
 }
 
-export function phraseWalkLeg({ data, language }: TripContext, walk: WalkLeg): Phrase {
+export function formatWalkLeg({ data, language }: TripContext, walk: WalkLeg): AccessibleText {
   const { name } = getStation(data, walk.toId);
-  return phraseDuration(countMinutes(walk.departure, walk.arrival), language, (duration) =>
-    tripMessages[language].walkTo(duration, name),
+  return formatAccessibleDuration(
+    countMinutes(walk.departure, walk.arrival),
+    language,
+    (duration) => tripMessages[language].walkTo(duration, name),
   );
 }

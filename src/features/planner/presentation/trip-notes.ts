@@ -21,7 +21,7 @@ import { getLine, getStation } from '@/features/transit-data/domain/transit-data
 import { getRideBikePermission } from '../domain/bike-check';
 import { getFinalArrival } from '../domain/final-walk';
 import { tripMessages } from '../messages/trip-messages';
-import { phraseDuration } from './format-trip';
+import { formatAccessibleDuration } from './format-trip';
 import type { TripContext } from './trip-context';
 
 /** One line of advice about an itinerary. */
@@ -71,14 +71,14 @@ export function listTransferNotes(
   const verdict = isTight ? messages.tightTransfer : messages.canCatch;
   const location = isSummary ? ` ${messages.atStation(getStation(data, stationId).name)}` : '';
   const price = formatTransferPrice(trip, transfer);
-  const phrase = phraseDuration(
+  const texts = formatAccessibleDuration(
     waitMinutes,
     language,
     (wait) => `${verdict}: ${waitMinutes === 0 ? messages.sameMinute : wait}${location} · ${price}`,
   );
-  if (!isTight) return [{ icon: Check, tone: isSummary ? 'secondaryText' : 'success', ...phrase }];
+  if (!isTight) return [{ icon: Check, tone: isSummary ? 'secondaryText' : 'success', ...texts }];
   return [
-    { icon: TriangleAlert, tone: 'warning', ...phrase },
+    { icon: TriangleAlert, tone: 'warning', ...texts },
     { icon: CornerDownRight, tone: 'secondaryText', text: formatMissedTransfer(trip, transfer) },
   ];
 }

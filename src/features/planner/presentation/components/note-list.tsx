@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconLabel } from '@/core/components/icon-label';
 import { Column } from '@/core/components/stack';
 
-import { keepAmountsTogether } from '../format-trip';
+import { insertNoBreakSpaces } from '../format-trip';
 import type { Note } from '../trip-notes';
 
 /** The parent's accessibility label carries the notes, from `listSpokenNotes`. */
@@ -12,7 +12,7 @@ export function NoteList({ notes }: { readonly notes: readonly Note[] }): ReactE
   return (
     <Column gap="xs">
       {notes.map(({ icon, tone, text }, index) => (
-        <IconLabel key={index} icon={icon} tone={tone} text={keepAmountsTogether(text)} />
+        <IconLabel key={index} icon={icon} tone={tone} text={insertNoBreakSpaces(text)} />
       ))}
     </Column>
   );

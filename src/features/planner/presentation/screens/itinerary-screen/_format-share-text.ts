@@ -14,9 +14,9 @@ import { tripMessages } from '../../../messages/trip-messages';
 import {
   formatDirection,
   formatTotalFare,
-  phraseTimes,
-  phraseTripDuration,
-  phraseWalkLeg,
+  formatTripDuration,
+  formatTripTimes,
+  formatWalkLeg,
 } from '../../format-trip';
 import type { TripContext } from '../../trip-context';
 
@@ -39,10 +39,10 @@ export function formatShareText(trip: TripContext): string {
       (finalWalk?.place ?? getStation(data, itinerary.toId)).name,
       formatWeekdayDate(getLocalDate(getDepartureInstant(itinerary)), language),
     ),
-    [phraseTimes(trip).text, phraseTripDuration(trip).text, formatTotalFare(trip)].join(' · '),
+    [formatTripTimes(trip).text, formatTripDuration(trip).text, formatTotalFare(trip)].join(' · '),
     '',
     ...itinerary.legs.map((leg) =>
-      leg.type === 'ride' ? formatRide(trip, leg) : phraseWalkLeg(trip, leg).text,
+      leg.type === 'ride' ? formatRide(trip, leg) : formatWalkLeg(trip, leg).text,
     ),
     ...(finalWalk === undefined ? [] : [formatWalk(finalWalk, language)]),
     '',

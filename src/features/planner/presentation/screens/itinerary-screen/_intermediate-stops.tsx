@@ -14,7 +14,7 @@ import { StopTimelineRow } from '@/features/routing/presentation/components/stop
 import { getLine, getStation } from '@/features/transit-data/domain/transit-data';
 
 import { itineraryMessages } from '../../../messages/itinerary-messages';
-import { countMinutes, joinSentences, phraseDuration } from '../../format-trip';
+import { countMinutes, formatAccessibleDuration, joinSentences } from '../../format-trip';
 import type { TripContext } from '../../trip-context';
 import { formatAccessWarning } from './_access-notes';
 
@@ -39,7 +39,7 @@ export function IntermediateStops({ trip, ride }: IntermediateStopsProps): React
   });
   const flaggedCount = stops.filter(({ warning }) => warning !== undefined).length;
   const flaggedText = flaggedCount === 0 ? undefined : messages.flaggedStopCount(flaggedCount);
-  const length = phraseDuration(
+  const length = formatAccessibleDuration(
     countMinutes(getBoardingStop(ride).departure, getExitStop(ride).arrival),
     language,
     (duration) => `${messages.stopCount(ride.stops.length - 1)} · ${duration}`,

@@ -10,11 +10,11 @@ import { StopTimelineRow } from '@/features/routing/presentation/components/stop
 import { getStation } from '@/features/transit-data/domain/transit-data';
 
 import { getFinalArrival } from '../../../domain/final-walk';
-import { type Phrase, phraseWalkLeg } from '../../format-trip';
+import { type AccessibleText, formatWalkLeg } from '../../format-trip';
 import type { TripContext } from '../../trip-context';
 import { RideRows } from './_ride-rows';
 
-function WalkRow({ text, spoken }: Phrase): ReactElement {
+function WalkRow({ text, spoken }: AccessibleText): ReactElement {
   return (
     <StopTimelineRow time="" above="walk" below="walk" label={spoken}>
       <IconLabel icon={Footprints} text={text} />
@@ -47,7 +47,7 @@ export function Timeline({ trip }: { readonly trip: TripContext }): ReactElement
         leg.type === 'ride' ? (
           <RideRows key={leg.tripId} trip={trip} ride={leg} />
         ) : (
-          <WalkRow key={index} {...phraseWalkLeg(trip, leg)} />
+          <WalkRow key={index} {...formatWalkLeg(trip, leg)} />
         ),
       )}
       {legs.at(-1)?.type === 'walk' && (

@@ -44,6 +44,7 @@ export function TripActions({ trip }: { readonly trip: TripContext }): ReactElem
     current: {
       icon: Navigation,
       title: messages.startTravel,
+      label: messages.startTravelLabel,
       onPress: () => startTravel(itinerary),
     },
     finished: {

@@ -12,10 +12,10 @@ import { getDepartureInstant, isWalkOnly } from '@/features/routing/domain/itine
 import { itineraryMessages } from '../../../messages/itinerary-messages';
 import {
   formatTotalFare,
+  formatTripCountdown,
+  formatTripDuration,
+  formatTripTimes,
   joinSentences,
-  phraseCountdown,
-  phraseTimes,
-  phraseTripDuration,
 } from '../../format-trip';
 import type { TripContext } from '../../trip-context';
 
@@ -23,12 +23,12 @@ export function TripHeader({ trip }: { readonly trip: TripContext }): ReactEleme
   const { itinerary, language } = trip;
   const { transferCount, tripLength } = itineraryMessages[language];
   const now = useNow();
-  const times = phraseTimes(trip);
-  const duration = phraseTripDuration(trip);
+  const times = formatTripTimes(trip);
+  const duration = formatTripDuration(trip);
   const fare = formatTotalFare(trip);
   const date = getLocalDate(getDepartureInstant(itinerary));
   const day = capitalizeText(formatRelativeDate(date, getLocalDate(now), language));
-  const departure = phraseCountdown(trip, now) ?? { text: day, spoken: day };
+  const departure = formatTripCountdown(trip, now) ?? { text: day, spoken: day };
   const transfers = isWalkOnly(itinerary) ? [] : [transferCount(itinerary.transferCount)];
 
   return (

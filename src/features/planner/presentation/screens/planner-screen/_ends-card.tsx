@@ -40,6 +40,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: DOT_BORDER_WIDTH,
     borderColor: colors.text,
   },
+  swap: { paddingVertical: spacing.sm, paddingLeft: spacing.xs },
   filledDot: { backgroundColor: colors.text },
   divider: { marginLeft: DOT_SIZE + spacing.lg },
 }));
@@ -95,7 +96,7 @@ export function EndsCard({ ends, onPick }: EndsCardProps): ReactElement {
       : undefined;
 
   return (
-    <Row style={styles.card}>
+    <Row stacksOnLargeText gap="xxs" style={styles.card}>
       <Column isFlexible>
         <EndButton end="from" name={from?.name} detail={getCityIfAmbiguous(from)} onPick={onPick} />
         <View style={styles.divider}>
@@ -108,12 +109,14 @@ export function EndsCard({ ends, onPick }: EndsCardProps): ReactElement {
           onPick={onPick}
         />
       </Column>
-      <IconButton
-        variant="raised"
-        icon={ArrowUpDown}
-        label={messages.swap}
-        onPress={ends.swapEnds}
-      />
+      <Column align="flex-end" style={styles.swap}>
+        <IconButton
+          variant="raised"
+          icon={ArrowUpDown}
+          label={messages.swap}
+          onPress={ends.swapEnds}
+        />
+      </Column>
     </Row>
   );
 }

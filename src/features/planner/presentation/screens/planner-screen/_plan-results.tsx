@@ -27,7 +27,7 @@ import { planTrip, RESULT_PAGE_SIZE } from '../../../domain/plan-trip';
 import { plannerMessages } from '../../../messages/planner-messages';
 import { LastWayBackCard } from '../../components/last-way-back-card';
 import { LongWalkBanner, ServiceBanner } from '../../components/trip-banners';
-import { keepAmountsTogether } from '../../format-trip';
+import { insertNoBreakSpaces } from '../../format-trip';
 import { openItinerary } from '../../open-itinerary';
 import { EmptyPlanState } from './_empty-plan-state';
 import { DifferentRegionsState, SameStationState } from './_impossible-trip-states';
@@ -71,7 +71,7 @@ function FinalWalkNotice({ itinerary, finalWalk }: TripProps): ReactElement | nu
       <SentenceView label={walkIncluded(name, formatSpokenWalk(finalWalk, language))}>
         <IconLabel
           icon={Footprints}
-          text={keepAmountsTogether(walkIncluded(name, formatWalk(finalWalk, language)))}
+          text={insertNoBreakSpaces(walkIncluded(name, formatWalk(finalWalk, language)))}
         />
       </SentenceView>
       <LongWalkBanner walk={finalWalk} />

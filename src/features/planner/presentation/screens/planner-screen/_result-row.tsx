@@ -21,10 +21,10 @@ import { plannerMessages } from '../../../messages/planner-messages';
 import { NoteList } from '../../components/note-list';
 import {
   formatTotalFare,
+  formatTripCountdown,
+  formatTripDuration,
+  formatTripTimes,
   joinSentences,
-  phraseCountdown,
-  phraseTimes,
-  phraseTripDuration,
 } from '../../format-trip';
 import { openItinerary } from '../../open-itinerary';
 import { endsOnFoot, type TripContext, useTripContext } from '../../trip-context';
@@ -48,6 +48,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   badges: { flexShrink: 1 },
+  fare: { flexShrink: 0 },
 }));
 
 function LegBadges({ trip }: { readonly trip: TripContext }): ReactElement {
@@ -86,9 +87,9 @@ interface TripSummaryProps {
 
 function TripSummary({ trip, now, onPress }: TripSummaryProps): ReactElement {
   const styles = useStyles();
-  const times = phraseTimes(trip);
-  const duration = phraseTripDuration(trip);
-  const countdown = phraseCountdown(trip, now);
+  const times = formatTripTimes(trip);
+  const duration = formatTripDuration(trip);
+  const countdown = formatTripCountdown(trip, now);
   const fare = formatTotalFare(trip);
   const notes = listSummaryNotes(trip);
   const label = joinSentences([
@@ -114,9 +115,9 @@ function TripSummary({ trip, now, onPress }: TripSummaryProps): ReactElement {
           <AppText variant="label">{duration.text}</AppText>
         </Row>
       </Column>
-      <Row justify="space-between" wraps>
+      <Row justify="space-between" stacksOnLargeText>
         <LegBadges trip={trip} />
-        <AppText variant="callout" tone="secondaryText">
+        <AppText variant="callout" tone="secondaryText" style={styles.fare}>
           {fare}
         </AppText>
       </Row>
@@ -153,7 +154,7 @@ function PartButton({
     getStation(data, itinerary.fromId).name,
     getStation(data, itinerary.toId).name,
   );
-  const times = phraseTimes(trip);
+  const times = formatTripTimes(trip);
   return (
     <Touchable
       label={joinSentences([title, times.spoken])}
