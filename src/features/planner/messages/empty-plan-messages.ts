@@ -38,6 +38,8 @@ export const emptyPlanMessages = defineMessages({
     noConnectionTitle: (day: string) => `No connection ${day}`,
     noConnectionText: 'The trains of that day do not link these two stations.',
     nextTrip: (day: string, time: string) => `The next trip leaves ${day} at ${time}.`,
+    nextPublishedTrip: (day: string, time: string) =>
+      `The next published trip leaves ${day} at ${time}.`,
     planNext: (day: string) => `Plan for ${day}`,
   },
   pt: {
@@ -77,6 +79,7 @@ export const emptyPlanMessages = defineMessages({
     noConnectionTitle: (day) => `Sem conexão ${day}`,
     noConnectionText: 'Os trens desse dia não ligam estas duas estações.',
     nextTrip: (day, time) => `A próxima viagem sai ${day} às ${time}.`,
+    nextPublishedTrip: (day, time) => `A próxima viagem publicada sai ${day} às ${time}.`,
     planNext: (day) => `Planejar para ${day}`,
   },
 });

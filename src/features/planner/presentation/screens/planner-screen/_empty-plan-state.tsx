@@ -130,7 +130,10 @@ export function EmptyPlanState(props: EmptyPlanStateProps): ReactElement {
   }
   if (next !== undefined) {
     const nextDay = formatRelativeDate(next.serviceDate, today, language);
-    sentences.push(messages.nextTrip(nextDay, formatTripTime(next, next.departure, language)));
+    // On an unpublished day, earlier trains may well be running.
+    const describeNext =
+      reason.type === 'unpublished' ? messages.nextPublishedTrip : messages.nextTrip;
+    sentences.push(describeNext(nextDay, formatTripTime(next, next.departure, language)));
     buttons.push({
       title: messages.planNext(nextDay),
       onPress: () => actions.setTime({ type: 'depart', at: getDepartureInstant(next) }),
