@@ -9,7 +9,14 @@ import { correctPosition, type StopRef } from './correct-position';
 import { selectUsableFixes } from './fix-filter';
 import { finishRide } from './ride-steps';
 import { createTransition, runSteps, type Transition } from './transition';
-import { createSessionRide, getExpiryInstant, type TravelSession } from './travel-session';
+import { hasSignal } from './travel-progress';
+import {
+  createSessionRide,
+  getExpiryInstant,
+  getLastRide,
+  hasNoTrainLeft,
+  type TravelSession,
+} from './travel-session';
 
 export type TravelEvent =
   /** Time has passed: a clock tick, a launch or a resume. */
@@ -46,6 +53,17 @@ function skipFinishedRides(data: TransitData, session: TravelSession, now: Insta
   return current;
 }
 
+function expireSession(session: TravelSession, now: Instant): Transition {
+  const end = { type: 'end', reason: 'expired' } as const;
+  const isAlertAwaited =
+    getLastRide(session).alert.status === 'pending' &&
+    hasSignal(session, now) &&
+    !hasNoTrainLeft(session);
+  return isAlertAwaited
+    ? createTransition(session, { type: 'alert_expired' }, end)
+    : createTransition(session, end);
+}
+
 function applyEvent(
   session: TravelSession,
   event: TravelEvent,
@@ -77,9 +95,7 @@ export function advanceSession(
   context: TravelContext,
 ): Transition {
   const { data, now } = context;
-  if (now >= getExpiryInstant(session)) {
-    return createTransition(session, { type: 'end', reason: 'expired' });
-  }
+  if (now >= getExpiryInstant(session)) return expireSession(session, now);
   return runSteps(session, [
     (current) => recordScheduledAlerts(current, now),
     (current) => applyEvent(current, event, context),

@@ -6,7 +6,7 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 import { estimateAlertInstant } from './alert-time';
 import { describeAlert } from './get-off-alert';
 import { createTransition, runSteps, type Transition } from './transition';
-import { getCurrentRide, replaceRide, type TravelSession } from './travel-session';
+import { getCurrentRide, hasNoTrainLeft, replaceRide, type TravelSession } from './travel-session';
 
 type AlertTrigger = 'position' | 'estimate' | 'schedule';
 
@@ -52,8 +52,13 @@ function rescheduleAlert(
 ): Transition {
   const ride = getItem(session.rides, rideIndex);
   if (ride.alert.status === 'delivered') return createTransition(session);
-  const at = Math.round(estimateAlertInstant(data, session, rideIndex) / SECOND_MS) * SECOND_MS;
-  if (at <= now + IMMEDIATE_DELIVERY_WINDOW_MS) return deliverAlert(session, rideIndex, 'estimate');
+  // Whole seconds, so that a negligible change schedules no notification again.
+  const at = hasNoTrainLeft(session)
+    ? undefined
+    : Math.round(estimateAlertInstant(data, session, rideIndex) / SECOND_MS) * SECOND_MS;
+  if (at !== undefined && at <= now + IMMEDIATE_DELIVERY_WINDOW_MS) {
+    return deliverAlert(session, rideIndex, 'estimate');
+  }
   if (at === ride.alert.at) return createTransition(session);
   return createTransition(
     replaceRide(session, rideIndex, { ...ride, alert: { status: 'pending', at } }),

@@ -7,7 +7,9 @@ export type PlanChange =
   | { readonly type: 'opposite_direction' }
   /** The ride at `rideIndex` now has a later train. */
   | { readonly type: 'replanned'; readonly rideIndex: number }
-  | { readonly type: 'last_train_missed' };
+  | { readonly type: 'last_train_missed' }
+  /** The session has reached its time limit while the rider still awaits an alert. */
+  | { readonly type: 'alert_expired' };
 
 export type TravelEffect =
   /** `wasScheduled`: the time of the fallback notification has passed, so it has probably rung. */

@@ -9,6 +9,7 @@ import {
   getExitInstant,
   getObservedInstant,
   getStopInstant,
+  hasNoTrainLeft,
   type TravelSession,
 } from './travel-session';
 import { measureDelay } from './trip-matching';
@@ -61,6 +62,9 @@ export function estimateExitInstant(data: TransitData, session: TravelSession): 
 function estimateProgress(data: TransitData, session: TravelSession, now: Instant): TravelProgress {
   const ride = getCurrentRide(session);
   const { phase } = session;
+  if (hasNoTrainLeft(session)) {
+    return { source: 'estimate', isAboard: false, stopIndex: 0, isAtStation: false };
+  }
   const scheduleTime = now - getCurrentDelay(data, session);
   const passedCount = ride.stops.filter(
     (_, stopIndex) => getStopInstant(ride, stopIndex) < scheduleTime,

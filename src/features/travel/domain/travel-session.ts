@@ -89,6 +89,11 @@ export function getObservedInstant({ phase }: TravelSession): Instant | undefine
   return phase.status === 'riding' ? phase.position.at : phase.lastSeenAt;
 }
 
+/** Returns whether the rider missed the day's last train and has not been seen on a late one. */
+export function hasNoTrainLeft({ phase }: TravelSession): boolean {
+  return phase.status === 'waiting' && phase.missedTrain === 'no_alternative';
+}
+
 export function replaceRide(
   session: TravelSession,
   rideIndex: number,

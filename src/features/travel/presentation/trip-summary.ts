@@ -13,6 +13,7 @@ import {
   getExitStationId,
   getLastRide,
   getStopInstant,
+  hasNoTrainLeft,
 } from '../domain/travel-session';
 import { travelMessages } from './messages';
 import type { ActiveTravel } from './service/travel-state';
@@ -80,12 +81,11 @@ function listSpokenStations(
 
 export function summarizeTrip(travel: ActiveTravel, language: Language): TripSummary {
   const { data, session } = travel;
-  const { phase } = session;
   const messages = travelMessages[language];
   const ride = getCurrentRide(session);
   const line = getLine(data, ride.lineId);
   const delays = listRideDelays(data, session);
-  const hasTrain = phase.status === 'riding' || phase.missedTrain !== 'no_alternative';
+  const hasTrain = !hasNoTrainLeft(session);
 
   const instruction = getInstruction(travel, language);
   const exitName = getStation(data, getExitStationId(ride)).name;

@@ -35,6 +35,9 @@ import { useTravelService, useTravelState } from '../use-travel';
 
 const BELL_SIZE = 2 * sizes.iconLarge;
 
+/** A longer word would be split across lines in the display size on a 360-point screen. */
+const MAX_DISPLAY_WORD_LENGTH = 10;
+
 const styles = StyleSheet.create({
   overlay: { gap: spacing.lg, paddingHorizontal: spacing.xl },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.lg },
@@ -69,6 +72,9 @@ function FullScreenAlert({ travel }: { readonly travel: ActiveTravel }): ReactEl
     isEstimate: false,
   });
   const { title, body } = formatAlert(data, alert, language);
+  const exitName = getStation(data, alert.exitStationId).name;
+  const isCompact =
+    isLargeText || exitName.split(' ').some((word) => word.length > MAX_DISPLAY_WORD_LENGTH);
   const lineColor = getLine(data, getCurrentRide(session).lineId).color;
   const color = getReadableTextColor(lineColor);
   const dismiss = (): void => void dispatch({ type: 'alert_dismissed' });
@@ -91,10 +97,10 @@ function FullScreenAlert({ travel }: { readonly travel: ActiveTravel }): ReactEl
           </View>
         )}
         <SentenceView label={`${title}. ${body}`} style={styles.texts}>
-          <AppText variant={isLargeText ? 'title' : 'display'} isNumeric={false} color={color}>
-            {getStation(data, alert.exitStationId).name}
+          <AppText variant={isCompact ? 'title' : 'display'} isNumeric={false} color={color}>
+            {exitName}
           </AppText>
-          <AppText variant={isLargeText ? 'heading' : 'title'} weight="semibold" color={color}>
+          <AppText variant={isCompact ? 'heading' : 'title'} weight="semibold" color={color}>
             {messages.remaining(alert.remainingCount)}
           </AppText>
           <AppText color={color}>{body}</AppText>

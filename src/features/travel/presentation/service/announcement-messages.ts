@@ -24,6 +24,9 @@ export const announcementMessages = defineMessages({
     lastTrainTitle: 'No later train today',
     lastTrainBody: (station: string) =>
       `The timetable has no other way to ${station} today. Ask the station staff.`,
+    expiredTitle: 'The get-off alert is off',
+    expiredBody: (station: string) =>
+      `The trip to ${station} is 30 minutes past its arrival time. Start a new one to be alerted.`,
     trackingTitle: (station: string) => `On the way to ${station}`,
     trackingBody: 'You will be alerted before you get off.',
     previewSpeech: 'This is the get-off alert. It comes two stations before yours.',
@@ -49,6 +52,9 @@ export const announcementMessages = defineMessages({
     lastTrainTitle: 'Não há mais trem hoje',
     lastTrainBody: (station) =>
       `Pela tabela, não dá mais para chegar a ${station} hoje. Procure um funcionário.`,
+    expiredTitle: 'O aviso de descida foi desligado',
+    expiredBody: (station) =>
+      `A viagem até ${station} passou 30 minutos da chegada prevista. Inicie outra para ter o aviso.`,
     trackingTitle: (station) => `A caminho de ${station}`,
     trackingBody: 'Você recebe um aviso antes de descer.',
     previewSpeech: 'Este é o aviso de descida. Ele toca duas estações antes da sua.',

@@ -77,6 +77,8 @@ export function formatPlanChange(
           formatInstantTime(getExitInstant(lastRide)),
         ),
       };
+    case 'alert_expired':
+      return { title: messages.expiredTitle, body: messages.expiredBody(exitName) };
     case 'last_train_missed':
       return { title: messages.lastTrainTitle, body: messages.lastTrainBody(exitName) };
   }

@@ -13,6 +13,7 @@ import { usePermissions } from '@/core/permissions/use-permissions';
 import { MINUTE_MS } from '@/core/time/time';
 
 import { getCurrentDelay } from '../../../domain/travel-progress';
+import { hasNoTrainLeft } from '../../../domain/travel-session';
 import { travelMessages } from '../../messages';
 import type { ActiveTravel } from '../../service/travel-state';
 
@@ -37,7 +38,7 @@ function selectNote(
   canLocate: boolean,
 ): NoteKey | undefined {
   const { phase } = session;
-  if (phase.status === 'waiting' && phase.missedTrain === 'no_alternative') return 'no_alternative';
+  if (hasNoTrainLeft(session)) return 'no_alternative';
   if (phase.status === 'waiting' && !progress.isAboard) {
     if (phase.missedTrain === 'replanned') return 'missed';
     if (phase.isOppositeDirection === true) return 'opposite';

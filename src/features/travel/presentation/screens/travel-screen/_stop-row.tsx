@@ -51,7 +51,7 @@ export function StopRow({ data, stop, onPress }: StopRowProps): ReactElement {
       color={line.color}
       time={time}
       title={station.name}
-      label={`${spokenParts.join(', ')}. ${spokenCorrection}`}
+      label={`${spokenParts.filter(Boolean).join(', ')}. ${spokenCorrection}`}
       onPress={() => onPress(stop)}
     >
       {isConnection && (

@@ -9,6 +9,7 @@ import {
   getAlertIndex,
   getExitIndex,
   getStopInstant,
+  hasNoTrainLeft,
   type SessionRide,
 } from '../../../domain/travel-session';
 import { travelMessages } from '../../messages';
@@ -18,7 +19,8 @@ import { formatDelayedTime } from '../../trip-summary';
 export interface TimelineStop extends StopRef {
   readonly ride: SessionRide;
   readonly station: Station;
-  readonly time: string;
+  /** Absent when no train is left to take. */
+  readonly time?: string;
   readonly state: 'passed' | 'current' | 'upcoming';
   readonly isExit: boolean;
   readonly isFinal: boolean;
@@ -38,7 +40,7 @@ function getPositionNote(travel: ActiveTravel, stop: StopRef, language: Language
   if (stop.rideIndex !== travel.session.rideIndex) return false;
   if (stop.stopIndex === stopIndex + 1) return isAboard && messages.next;
   if (stop.stopIndex !== stopIndex) return false;
-  if (!isAboard) return messages.boardHere;
+  if (!isAboard) return !hasNoTrainLeft(travel.session) && messages.boardHere;
   if (isAtStation) return messages.youAreHere;
   return source === 'gps' ? messages.departed : messages.probablyHere;
 }
@@ -62,7 +64,9 @@ export function listTimelineStops(travel: ActiveTravel, language: Language): Tim
         isExit && !isFinal && state !== 'passed' && messages.changeHere,
         station.isUnderground && state !== 'passed' && messages.underground,
       ].filter((note) => note !== false);
-      const time = formatDelayedTime(getStopInstant(ride, stopIndex), getItem(delays, rideIndex));
+      const time = hasNoTrainLeft(session)
+        ? undefined
+        : formatDelayedTime(getStopInstant(ride, stopIndex), getItem(delays, rideIndex));
       return { ...stop, ride, station, time, state, isExit, isFinal, hasPendingAlert, notes };
     }),
   );

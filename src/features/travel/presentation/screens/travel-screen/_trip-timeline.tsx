@@ -53,7 +53,7 @@ export function TripTimeline({ travel }: { readonly travel: ActiveTravel }): Rea
       <View>
         {hiddenCount > 0 && (
           <StopTimelineRow
-            time=""
+            time={stops[0]?.time === undefined ? undefined : ''}
             above="passed"
             below="passed"
             label={messages.showEarlier(hiddenCount)}
