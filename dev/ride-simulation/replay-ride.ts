@@ -1,4 +1,4 @@
-import { createFakeDevices } from '@dev/fakes/create-fake-devices';
+import { createFakeDevices, type FakeDevices } from '@dev/fakes/create-fake-devices';
 
 import type { LocationFix } from '@/core/devices/location-provider';
 import { DAY_MS, type Instant } from '@/core/time/time';
@@ -13,16 +13,18 @@ export interface ReplayedAlert {
   readonly title: string;
 }
 
-/**
- * Runs the phone's travel service with the screen off: code runs only when one of `fixes` arrives,
- * and a scheduled notification is delivered when its time passes. Returns the get-off alerts.
- */
-export async function replayRide(
+export interface TrackedTrip {
+  readonly devices: FakeDevices;
+  /** Advances the clock to `fix` and runs the tracking task with it. */
+  readonly deliverFix: (fix: LocationFix) => Promise<void>;
+}
+
+/** Starts the phone's travel service on fake devices, then turns the screen off. */
+export async function startTrackedTrip(
   data: TransitData,
   itinerary: Itinerary,
   startAt: Instant,
-  fixes: readonly LocationFix[],
-): Promise<ReplayedAlert[]> {
+): Promise<TrackedTrip> {
   const devices = createFakeDevices({ now: startAt, position: null });
   const service = createTravelService({
     devices,
@@ -36,11 +38,28 @@ export async function replayRide(
   await service.start(itinerary);
   devices.lifecycle.setActive(false);
 
-  for (const fix of fixes) {
-    // An out-of-order fix arrives late; the clock never goes back.
-    devices.clock.setNow(Math.max(fix.at, devices.clock.now()));
-    await devices.location.deliverFixes([fix]);
-  }
+  return {
+    devices,
+    deliverFix(fix) {
+      // An out-of-order fix arrives late; the clock never goes back.
+      devices.clock.setNow(Math.max(fix.at, devices.clock.now()));
+      return devices.location.deliverFixes([fix]);
+    },
+  };
+}
+
+/**
+ * Returns the get-off alerts of a trip during which code runs only when one of `fixes` arrives,
+ * and a scheduled notification is delivered when its time passes.
+ */
+export async function replayRide(
+  data: TransitData,
+  itinerary: Itinerary,
+  startAt: Instant,
+  fixes: readonly LocationFix[],
+): Promise<ReplayedAlert[]> {
+  const { devices, deliverFix } = await startTrackedTrip(data, itinerary, startAt);
+  for (const fix of fixes) await deliverFix(fix);
   devices.clock.advance(DAY_MS);
 
   return devices.notifications

@@ -1,0 +1,81 @@
+import { startTrip } from '@tests/support/session-driver';
+import { parseTuesdayTime, planTestTrip, repeatFix } from '@tests/support/travel';
+
+/** Leaves at 09:18; Parangaba 09:24, then Linha Nordeste at 09:45. */
+const TRANSFER = planTestTrip('mondubim', 'papicu', '09:10');
+
+describe('a transfer', () => {
+  function reachTransfer() {
+    const trip = startTrip(TRANSFER, '09:17');
+    trip.sendFixes(
+      TRANSFER.createFix('09:18', 'mondubim'),
+      TRANSFER.createFix('09:22', 'vila-pery'),
+      TRANSFER.createFix('09:24', 'parangaba'),
+    );
+    return trip;
+  }
+
+  test('has an alert scheduled for each ride from the start', () => {
+    const trip = startTrip(TRANSFER, '09:10');
+    expect([trip.getAlertAt(0), trip.getAlertAt(1)]).toEqual([
+      parseTuesdayTime('09:19:30'),
+      parseTuesdayTime('10:08:30'),
+    ]);
+  });
+
+  test('is named in the alert of the ride before it', () => {
+    expect(reachTransfer().listEffects('alert')).toMatchObject([
+      { alert: { exitStationId: 'parangaba', connection: { lineId: 'nordeste' } } },
+    ]);
+  });
+
+  test('starts when a fix reaches the exit', () => {
+    expect(reachTransfer().session).toMatchObject({ rideIndex: 1, phase: { status: 'waiting' } });
+  });
+
+  test('starts at the estimated time without fixes', () => {
+    const trip = startTrip(TRANSFER, '09:10');
+    trip.sendTick('09:24');
+    expect(trip.session.rideIndex).toBe(1);
+  });
+
+  test('is planned again 3 minutes after the missed departure', () => {
+    const trip = reachTransfer();
+    const fix = TRANSFER.createFix('09:25', 'parangaba', { rideIndex: 1 });
+    trip.sendFixes(...repeatFix(fix, '09:47:30'));
+    expect(trip.listDepartures()).toEqual(['09:18', '09:45']);
+
+    trip.sendFixes({ ...fix, at: parseTuesdayTime('09:48') });
+    expect(trip.listDepartures()).toEqual(['09:18', '10:25']);
+    expect(trip.listEffects('replanned')).toEqual([{ type: 'replanned', rideIndex: 1 }]);
+  });
+
+  test('is planned again while a stall makes it impossible', () => {
+    const trip = startTrip(TRANSFER, '09:17');
+    trip.sendFixes(TRANSFER.createFix('09:18', 'mondubim'));
+    trip.sendFixes(
+      ...repeatFix(TRANSFER.createFix('09:19', 'mondubim', { offsetMeters: 600 }), '09:46'),
+    );
+    expect(trip.listDepartures()).toEqual(['09:18', '10:25']);
+  });
+
+  test('moves to an earlier connection when the rider boards an earlier train', () => {
+    const trip = startTrip(TRANSFER, '08:30');
+    trip.sendFixes(
+      TRANSFER.createFix('08:34', 'mondubim'),
+      TRANSFER.createFix('08:34:40', 'mondubim', { offsetMeters: 500 }),
+    );
+    expect(trip.listDepartures()).toEqual(['08:34', '09:05']);
+  });
+
+  test('to the missed last train is announced once and schedules no alert', () => {
+    const lastTrip = planTestTrip('maracanau', 'papicu', '22:10');
+    const trip = startTrip(lastTrip, '22:10');
+    trip.tapStop('22:11', 0, 1);
+    trip.sendFixes(
+      ...repeatFix(lastTrip.createFix('22:41', 'parangaba', { rideIndex: 1 }), '23:05'),
+    );
+    expect(trip.effects).toEqual([{ type: 'last_train_missed' }]);
+    expect(trip.getAlertAt(1)).toBeUndefined();
+  });
+});
