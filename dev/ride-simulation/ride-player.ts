@@ -37,7 +37,7 @@ function simulateScenario(
   const rides = session.rides.slice(session.rideIndex);
   return simulateTrip(data, getCurrentRide(session).serviceDate, rides, {
     ...(scenarioName === 'adverse' && { ...ADVERSE_CONDITIONS, stallProbability: 1 }),
-    // The same seed and start let a paused ride continue where it stopped.
+    // A fixed seed lets a paused ride continue.
     seed: session.startedAt,
     startAt: getPlaybackStart(travel),
     fixIntervalSeconds: FIX_INTERVAL_SECONDS,
@@ -69,11 +69,9 @@ function createRidePlayer({ clock, location }: FakeDevices, service: TravelServi
       }
       const frameStart = clock.now();
       const frameEnd = frameStart + FRAME_MS * store.getState().speed;
-      for (const fix of fixes.filter(({ at }) => at > frameStart && at <= frameEnd)) {
-        clock.setNow(fix.at);
-        await location.deliverFixes([fix]);
-      }
       clock.setNow(frameEnd);
+      // One batch a frame, since rendering after each fix could not keep up with the top speed.
+      await location.deliverFixes(fixes.filter(({ at }) => at > frameStart && at <= frameEnd));
       await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
     }
   }

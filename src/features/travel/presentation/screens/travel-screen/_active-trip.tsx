@@ -30,7 +30,7 @@ const MIN_HEIGHT_FOR_FIXED_TOGGLES = 740;
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  bar: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  bar: { paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.xs },
   hero: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -68,7 +68,10 @@ export function ActiveTrip({ travel }: { readonly travel: ActiveTravel }): React
   return (
     <View style={styles.screen}>
       <StatusBar style={color === WHITE ? 'light' : 'dark'} />
-      <Row justify="space-between" style={[styles.bar, lineFill, { paddingTop: insets.top }]}>
+      <Row
+        justify="space-between"
+        style={[styles.bar, lineFill, { paddingTop: insets.top + spacing.xs }]}
+      >
         <BackButton variant="plain" color={color} />
         <SourcePill source={travel.progress.source} color={color} />
       </Row>
