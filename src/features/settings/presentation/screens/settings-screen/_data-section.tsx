@@ -15,13 +15,9 @@ import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
 import { useNotices } from '@/core/notices/use-notices';
 import { formatFullDate, formatInstantTime, getLocalDate } from '@/core/time/time';
-import { useClockValue } from '@/core/time/use-now';
 import { settingsMessages } from '@/features/settings/messages';
-import { getFreshness } from '@/features/transit-data/domain/freshness';
-import {
-  useTransitData,
-  useTransitDataState,
-} from '@/features/transit-data/presentation/use-transit-data';
+import { useFreshness } from '@/features/transit-data/presentation/use-freshness';
+import { useTransitDataState } from '@/features/transit-data/presentation/use-transit-data';
 
 const STATUS_ICONS = { fresh: CircleCheck, stale: ClockAlert, failed: CloudOff } as const;
 
@@ -30,11 +26,10 @@ export function DataSection(): ReactElement {
   const errorTexts = useMessages(errorMessages);
   const { retry } = useMessages(commonMessages);
   const { showMessage } = useNotices();
-  const data = useTransitData();
   const { versions, isRefreshing, refreshError, refresh } = useTransitDataState((state) => state);
-  const isStale = useClockValue((now) => getFreshness(data, versions, now).isStale);
-  const { fetchedAt } = versions.timetable;
-  const idleTitle = versions.timetable.status === 'failed' ? retry : messages.refresh;
+  const freshness = useFreshness();
+  const { fetchedAt, isStale } = freshness;
+  const idleTitle = freshness.status === 'failed' ? retry : messages.refresh;
 
   async function refreshData(): Promise<void> {
     const result = await refresh({ isManual: true });
