@@ -29,7 +29,7 @@ async function openBikeScreen(time: string) {
 
 test('at 07:00 the card says No, and when that changes', async () => {
   await openBikeScreen('07:00');
-  expect(screen.getByLabelText('Sul: No, allowed from 08:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sul: No, only allowed from 08:00')).toBeOnTheScreen();
 });
 
 test('the card shows the rule', async () => {

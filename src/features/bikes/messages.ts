@@ -4,7 +4,7 @@ export const bikeMessages = defineMessages({
   en: {
     title: 'Bike',
     question: 'Bike allowed on board now?',
-    regionQuestion: (region: string) => `On board now: ${region}`,
+    regionQuestion: (region: string) => `On board in ${region}`,
     status: (answer: string) => `Bike on board: ${answer.toLowerCase()}`,
     yes: 'Yes',
     no: 'No',
@@ -12,8 +12,8 @@ export const bikeMessages = defineMessages({
     notConfirmed: 'Not confirmed',
     until: (time: string) => `until ${time}`,
     untilLastTrain: 'until the last train',
-    allowedFrom: (time: string) => `allowed from ${time}`,
-    allowedOnDay: (day: string, time: string) => `allowed ${day} from ${time}`,
+    allowedFrom: (time: string) => `only allowed from ${time}`,
+    allowedOnDay: (day: string, time: string) => `only allowed ${day} from ${time}`,
     reasons: {
       no_trains: 'No trains are running now.',
       forbidden: 'A special operation forbids bikes today.',
@@ -38,7 +38,7 @@ export const bikeMessages = defineMessages({
   pt: {
     title: 'Bike',
     question: 'Pode embarcar agora?',
-    regionQuestion: (region) => `Embarque agora: ${region}`,
+    regionQuestion: (region) => `Bike no trem · ${region}`,
     status: (answer) => `Bike no trem: ${answer.toLowerCase()}`,
     yes: 'Sim',
     no: 'Não',
@@ -46,8 +46,8 @@ export const bikeMessages = defineMessages({
     notConfirmed: 'Sem confirmação',
     until: (time) => `até ${time}`,
     untilLastTrain: 'até o último trem',
-    allowedFrom: (time) => `pode a partir das ${time}`,
-    allowedOnDay: (day, time) => `pode ${day}, a partir das ${time}`,
+    allowedFrom: (time) => `só a partir das ${time}`,
+    allowedOnDay: (day, time) => `só ${day}, a partir das ${time}`,
     reasons: {
       no_trains: 'Não há trens circulando agora.',
       forbidden: 'Uma operação especial proíbe bicicletas hoje.',

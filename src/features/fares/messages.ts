@@ -15,7 +15,7 @@ export const fareMessages = defineMessages({
     halfFare: (price: string) => `half fare ${price}`,
     maxChange: (amount: string) => `Change for up to ${amount}.`,
     noFare: 'No published fare',
-    waivedToday: (reason: string) => `Free today: ${reason}`,
+    waivedToday: 'Free today: special operation',
     transfers: 'Transfers',
     spokenTransfer: (fromLine: string, toLine: string, stations: string, price: string) =>
       `From ${fromLine} to ${toLine}, ${stations}: ${price}`,
@@ -53,7 +53,7 @@ export const fareMessages = defineMessages({
     halfFare: (price) => `meia ${price}`,
     maxChange: (amount) => `Troco para até ${amount}.`,
     noFare: 'Sem tarifa publicada',
-    waivedToday: (reason) => `Hoje é grátis: ${reason}`,
+    waivedToday: 'Hoje é grátis: operação especial',
     transfers: 'Integrações',
     spokenTransfer: (fromLine, toLine, stations, price) =>
       `De ${fromLine} para ${toLine}, ${stations}: ${price}`,

@@ -26,7 +26,7 @@ export const onboardingMessages = defineMessages({
         subtitle: 'Your location never leaves your phone. Without it, you pick the station.',
       },
       notifications: {
-        title: 'Get told when it matters',
+        title: 'Alerts when they matter',
         subtitle: 'No advertising. Without notifications, alerts show only inside the app.',
       },
     },
@@ -71,7 +71,7 @@ export const onboardingMessages = defineMessages({
         subtitle: 'Sua localização nunca sai do celular. Sem ela, você escolhe a estação.',
       },
       notifications: {
-        title: 'Receba o aviso na hora certa',
+        title: 'Avisos na hora certa',
         subtitle: 'Nada de propaganda. Sem notificações, os avisos só aparecem dentro do app.',
       },
     },

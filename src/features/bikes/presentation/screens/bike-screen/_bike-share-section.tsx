@@ -51,17 +51,19 @@ export function BikeShareSection({
 
   const regionStation = station ?? (position && findRiderStations(data, position)[0]?.station);
   const positionOptions = position ? [{ value: 'position', title: messages.nearYou }] : [];
-  const stationOptions = station
+  // The selected chip comes first, so that it never starts off screen.
+  const options = station
     ? [
         { value: 'station', title: station.name, label: messages.nearStation(station.name) },
         { value: 'other', title: messages.changeStation },
+        ...positionOptions,
       ]
-    : [{ value: 'other', title: messages.chooseStation }];
+    : [...positionOptions, { value: 'other', title: messages.chooseStation }];
   return (
     <Section title={messages.bikeShare}>
       <ChipGroup
         label={messages.bikeShare}
-        options={[...positionOptions, ...stationOptions]}
+        options={options}
         value={station === undefined ? 'position' : 'station'}
         onChange={(value) => (value === 'position' ? onClearStation() : onChooseStation())}
       />

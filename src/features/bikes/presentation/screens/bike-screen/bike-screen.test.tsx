@@ -70,7 +70,7 @@ test.each([
   [false, 0],
 ])('with bike set to %s, Home shows %i status rows', async (bike, expectedCount) => {
   await renderApp('/', { profile: { bike } });
-  expect(screen.queryAllByText('Sul and Nordeste · allowed from 09:00')).toHaveLength(
+  expect(screen.queryAllByText('Sul and Nordeste · only allowed from 09:00')).toHaveLength(
     expectedCount,
   );
 });

@@ -23,7 +23,10 @@ interface LineFareRowProps {
   readonly fare: Fare | undefined;
 }
 
-const styles = StyleSheet.create({ row: { gap: spacing.xs, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  prices: { flexShrink: 1 },
+});
 
 export function LineFareRow({ line, fare }: LineFareRowProps): ReactElement {
   const data = useTransitData();
@@ -39,18 +42,18 @@ export function LineFareRow({ line, fare }: LineFareRowProps): ReactElement {
   const change =
     fare?.maxChangeCents === undefined ? '' : messages.maxChange(formatMoney(fare.maxChangeCents));
   const notes = `${change} ${fare?.note?.[language] ?? ''}`.trim();
-  const waiver = data.rules.specialOperations.find(
+  const isWaived = data.rules.specialOperations.some(
     ({ date, isFareWaived, lineIds }) =>
       isPaid && isFareWaived && date === today && lineIds.includes(line.id),
   );
-  const waiverText = waiver === undefined ? '' : messages.waivedToday(waiver.title[language]);
+  const waiverText = isWaived ? messages.waivedToday : '';
   const sentence = [price, halfPrice, waiverText, payment, notes].filter((part) => part !== '');
 
   return (
     <SentenceView label={`${line.name}: ${sentence.join(', ')}`} style={styles.row}>
       <Row justify="space-between" wraps>
         <LineBadge lineId={line.id} />
-        <Row align="baseline" wraps>
+        <Row align="baseline" wraps style={styles.prices}>
           {isPaid && (
             <AppText variant="callout" tone="secondaryText">
               {halfPrice}
@@ -61,7 +64,7 @@ export function LineFareRow({ line, fare }: LineFareRowProps): ReactElement {
           </AppText>
         </Row>
       </Row>
-      {waiver && <IconLabel icon={Ticket} text={waiverText} variant="label" tone="success" />}
+      {isWaived && <IconLabel icon={Ticket} text={waiverText} variant="label" tone="success" />}
       {payment !== '' && (
         <AppText variant="callout" weight="medium">
           {payment}

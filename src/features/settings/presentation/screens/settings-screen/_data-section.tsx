@@ -54,7 +54,7 @@ export function DataSection(): ReactElement {
               key={file.kind}
               icon={STATUS_ICONS[status]}
               title={messages.files[file.kind]}
-              subtitle={`${messages.fileStatuses[status]} · ${messages.version(file.version)}`}
+              subtitle={`${messages.fileStatuses[status]}\n${messages.version(file.version)}`}
             />
           );
         })}
