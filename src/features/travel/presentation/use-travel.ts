@@ -12,7 +12,3 @@ export const { bindValue: bindTravelService, useValue: useTravelService } =
 export function useTravelState(): TravelState {
   return useStore(useTravelService().store);
 }
-
-export function useIsTravelActive(): boolean {
-  return useStore(useTravelService().store, (state) => state.status === 'active');
-}
