@@ -22,6 +22,7 @@ const MAX_FIT_ZOOM = 12.6;
 /** Room for the labels beside the outermost stations, in points. */
 const HORIZONTAL_MARGIN = 76;
 const VERTICAL_MARGINS = { wide: 26, tall: 12 } as const;
+const WIDE_ASPECT_RATIO = 1.3;
 const MIN_FIT_SIZE = 40;
 /** How far the centre can be panned beyond a region's stations. */
 const PAN_MARGIN_DEGREES = 0.08;
@@ -35,7 +36,7 @@ export function getBounds(points: readonly Coordinates[]): MapBounds {
 /** A wide subject reaches the screen's sides, so its labels go above and below it. */
 export function getShape(points: readonly Coordinates[]): 'wide' | 'tall' {
   const [west, south, east, north] = getBounds(points);
-  return east - west > north - south ? 'wide' : 'tall';
+  return east - west > WIDE_ASPECT_RATIO * (north - south) ? 'wide' : 'tall';
 }
 
 function listRegionStations(data: TransitData, region: string): Coordinates[] {

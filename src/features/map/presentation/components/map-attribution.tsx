@@ -23,7 +23,8 @@ const FADE_DISTANCE = 32;
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: -ATTRIBUTION_HEIGHT - spacing.xxs,
+    bottom: '100%',
+    marginBottom: spacing.xxs,
     right: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,

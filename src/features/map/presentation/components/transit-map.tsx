@@ -9,6 +9,7 @@ import { useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/use-theme';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
+import { chooseLabelSide } from '../../domain/label-side';
 import {
   fitCamera,
   getMapLimits,
@@ -59,12 +60,19 @@ export function TransitMap({
 
   const focus = useMemo(() => resolveMapFocus(data, subject), [data, subject]);
   const overlay = useMemo(() => buildRiderOverlay(riderPosition, theme), [riderPosition, theme]);
-  const createStyle = useCallback(
-    (assetUrls: MapAssetUrls | undefined) => buildMapStyle(data, focus, theme, assetUrls),
-    [data, focus, theme],
+  const framedRider = useMemo(() => {
+    const includesRider = subject.type === 'stations' && subject.includesRider === true;
+    return includesRider && riderPosition ? roundPosition(riderPosition) : undefined;
+  }, [subject, riderPosition]);
+  const labelSide = useMemo(
+    () => chooseLabelSide(listFramedPoints(data, focus, undefined), framedRider),
+    [data, focus, framedRider],
   );
-  const includesRider = subject.type === 'stations' && subject.includesRider === true;
-  const framedRider = includesRider && riderPosition ? roundPosition(riderPosition) : undefined;
+  const createStyle = useCallback(
+    (assetUrls: MapAssetUrls | undefined) =>
+      buildMapStyle(data, focus, labelSide, theme, assetUrls),
+    [data, focus, labelSide, theme],
+  );
 
   function reportPressedStation(point: Coordinates, zoom: number): void {
     const station = findPressedStation(data, point, zoom);

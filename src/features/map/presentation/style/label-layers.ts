@@ -2,6 +2,7 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 
 import { MAP_FONTS } from '@/core/devices/map-view';
 
+import type { LabelSide } from '../../domain/label-side';
 import type { MapColors } from './map-colors';
 import { rampByZoom } from './shape-layers';
 import { filterByRank, selectTileLayer, SOURCE_IDS } from './sources';
@@ -23,8 +24,10 @@ const AREA_LAYOUT: SymbolLayout = {
 const CORNER_ANCHORS = ['top-left', 'bottom-right', 'bottom-left', 'top-right'] as const;
 /** Tried in order. An anchor names the side of the label that touches the station. */
 const STATION_ANCHORS = {
-  tall: ['left', 'right', 'bottom', 'top', ...CORNER_ANCHORS],
-  wide: ['bottom', 'top', 'right', 'left', ...CORNER_ANCHORS],
+  east: ['left', 'right', 'bottom', 'top', ...CORNER_ANCHORS],
+  west: ['right', 'left', 'bottom', 'top', ...CORNER_ANCHORS],
+  north: ['bottom', 'top', 'right', 'left', ...CORNER_ANCHORS],
+  south: ['top', 'bottom', 'right', 'left', ...CORNER_ANCHORS],
 } as const;
 
 const STATION_LAYOUT: SymbolLayout = {
@@ -60,13 +63,13 @@ const TRACK_CLEARANCE_LAYER: SymbolLayerSpecification = {
 /** In rising priority: where two labels collide, the later layer's stays. */
 export function buildLabelLayers(
   colors: MapColors,
-  subjectShape: 'wide' | 'tall',
+  labelSide: LabelSide,
 ): SymbolLayerSpecification[] {
   const halo: SymbolPaint = { 'text-halo-color': colors.land, 'text-halo-width': 1.6 };
   const areaPaint: SymbolPaint = { ...halo, 'text-color': colors.areaLabel };
   const stationLayout: SymbolLayout = {
     ...STATION_LAYOUT,
-    'text-variable-anchor': [...STATION_ANCHORS[subjectShape]],
+    'text-variable-anchor': [...STATION_ANCHORS[labelSide]],
   };
   const stationLabel = {
     type: 'symbol',
@@ -123,7 +126,7 @@ export function buildLabelLayers(
       ...stationLabel,
       id: 'minor-station-labels',
       filter: filterByRank('minor'),
-      minzoom: 10.8,
+      minzoom: 11.3,
       layout: { ...stationLayout, 'text-font': [MAP_FONTS.regular], 'text-size': 12 },
     },
     {

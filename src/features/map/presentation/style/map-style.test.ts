@@ -17,7 +17,7 @@ const assetUrls = {
 const regionSubject = { type: 'region', region: 'Fortaleza' };
 
 function createStyle({ data = bundledData, subject = regionSubject, theme = lightTheme }) {
-  return buildMapStyle(data, resolveMapFocus(data, subject), theme, assetUrls);
+  return buildMapStyle(data, resolveMapFocus(data, subject), 'east', theme, assetUrls);
 }
 
 function listProperties(style, sourceId) {
@@ -51,7 +51,7 @@ test('every label uses only the bundled glyphs', () => {
 test('without the bundled files the style still draws lines and stations, and no text', () => {
   const focus = resolveMapFocus(bundledData, regionSubject);
 
-  const style = buildMapStyle(bundledData, focus, lightTheme, undefined);
+  const style = buildMapStyle(bundledData, focus, 'east', lightTheme, undefined);
 
   expect(Object.keys(style.sources)).toEqual(['tracks', 'stations']);
   expect(new Set(style.layers.map(({ type }) => type))).toEqual(

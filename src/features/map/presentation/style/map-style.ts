@@ -7,7 +7,7 @@ import type { Theme } from '@/core/theme/use-theme';
 import type { Line } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
-import { getShape, listFramedPoints } from '../../domain/map-camera';
+import type { LabelSide } from '../../domain/label-side';
 import {
   buildStationFeatures,
   buildTrackFeatures,
@@ -31,6 +31,7 @@ import { SOURCE_IDS } from './sources';
 export function buildMapStyle(
   data: TransitData,
   focus: MapFocus,
+  labelSide: LabelSide,
   theme: Theme,
   assetUrls: MapAssetUrls | undefined,
 ): StyleSpecification {
@@ -53,7 +54,6 @@ export function buildMapStyle(
     return { version: 8, sources: networkSources, layers: [land, ...networkLayers] };
   }
 
-  const subjectShape = getShape(listFramedPoints(data, focus, undefined));
   return {
     version: 8,
     glyphs: assetUrls.glyphs,
@@ -67,7 +67,7 @@ export function buildMapStyle(
       land,
       ...buildTerrainLayers(colors),
       ...networkLayers,
-      ...buildLabelLayers(colors, subjectShape),
+      ...buildLabelLayers(colors, labelSide),
     ],
   };
 }

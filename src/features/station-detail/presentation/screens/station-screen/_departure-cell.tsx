@@ -36,7 +36,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs + spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
   taggedPill: { backgroundColor: colors.surface },

@@ -33,7 +33,7 @@ interface HourTableProps {
 const HOURS_PER_DAY = 24;
 
 const styles = StyleSheet.create({
-  hour: { minHeight: sizes.touchTarget, marginRight: spacing.lg },
+  hour: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm, marginRight: spacing.lg },
   minutes: { flex: 1 },
 });
 

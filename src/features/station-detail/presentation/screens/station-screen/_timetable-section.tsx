@@ -25,6 +25,9 @@ import { getCurrentServiceDate, listPickerDates } from '../../../domain/day-time
 import { stationDetailMessages } from '../../../messages';
 import { DayTimetable } from './_day-timetable';
 
+/** More segments would break the stations' names on a narrow screen. */
+const MAX_SEGMENT_COUNT = 3;
+
 function getDirectionKey({ lineId, directionId }: StationDirection): string {
   return `${lineId}/${directionId}`;
 }
@@ -64,16 +67,20 @@ export function TimetableSection({ stationId }: { readonly stationId: string }):
     return { value: getDirectionKey(item), title, label };
   });
 
+  const DirectionPicker = directions.length > MAX_SEGMENT_COUNT ? ChipGroup : SegmentedControl;
+  // "See Monday" on a closed day can lead past the usual days.
+  const dates = [...new Set([...listPickerDates(firstDate), date])];
+
   return (
     <Section title={messages.timetable}>
       <ChipGroup
         label={messages.day}
-        options={listPickerDates(firstDate).map((item) => createDayOption(item, today, language))}
+        options={dates.map((item) => createDayOption(item, today, language))}
         value={date}
         onChange={setPickedDate}
       />
       {directions.length > 1 && (
-        <SegmentedControl
+        <DirectionPicker
           label={messages.direction}
           options={directionOptions}
           value={getDirectionKey(direction)}

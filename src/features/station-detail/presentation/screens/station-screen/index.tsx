@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/core/components/app-text';
 import { BackButton } from '@/core/components/back-button';
 import { Button } from '@/core/components/button';
 import { Section } from '@/core/components/section';
@@ -12,8 +11,6 @@ import { NotFoundScreen } from '@/core/screens/not-found-screen';
 import { AnnouncementBanner } from '@/features/announcements/presentation/components/announcement-banner';
 import { NearestBikeStationRow } from '@/features/bikes/presentation/components/nearest-bike-station-row';
 import { MapSheetLayout } from '@/features/map/presentation/components/map-sheet-layout';
-import { AccessibilitySummary } from '@/features/stations/presentation/components/accessibility-summary';
-import { StarButton } from '@/features/stations/presentation/components/star-button';
 import { usePosition } from '@/features/stations/presentation/use-rider-station';
 import { DepartureBoard } from '@/features/timetable/presentation/components/departure-board';
 import type { Station } from '@/features/transit-data/domain/timetable';
@@ -24,32 +21,17 @@ import { AboutSection } from './_about-section';
 import { AccessibilitySection } from './_accessibility-section';
 import { ConnectionsSection } from './_connections-section';
 import { NearbySection } from './_nearby-section';
+import { StationHeader } from './_station-header';
 import { TimetableSection } from './_timetable-section';
 
 const MAP_HEIGHT_RATIO = 0.27;
 
 function StationDetails({ station }: { readonly station: Station }): ReactElement {
   const messages = useMessages(stationDetailMessages);
-  const isNameShared = useTransitData().timetable.stations.some(
-    ({ id, name }) => name === station.name && id !== station.id,
-  );
   return (
     <Column gap="xl">
       <Column gap="sm">
-        <Row align="flex-start">
-          <Column isFlexible gap="xs">
-            <AppText variant="title" role="heading">
-              {station.name}
-            </AppText>
-            {isNameShared && (
-              <AppText variant="label" tone="secondaryText">
-                {station.city}
-              </AppText>
-            )}
-            <AccessibilitySummary station={station} />
-          </Column>
-          <StarButton station={station} />
-        </Row>
+        <StationHeader station={station} />
         <DepartureBoard stationId={station.id} />
         <Row stacksOnLargeText>
           <Button
