@@ -133,6 +133,7 @@ export function buildLabelLayers(
       ...stationLabel,
       id: 'major-station-labels',
       filter: filterByRank('major'),
+      minzoom: 9,
       layout: { ...stationLayout, 'text-size': 12 },
     },
     {
