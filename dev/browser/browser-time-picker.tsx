@@ -10,8 +10,8 @@ import { TimePickerDialog } from '@/core/components/time-picker-dialog';
 import type { TimePickerProps } from '@/core/devices/time-picker';
 import { defineMessages } from '@/core/i18n/messages';
 import { useMessages } from '@/core/i18n/use-messages';
-import { radii, spacing, textStyles } from '@/core/theme/tokens';
-import { createStylesHook } from '@/core/theme/use-theme';
+import { radii, spacing, textStyles, type TextVariant } from '@/core/theme/tokens';
+import { createStylesHook, useIsLargeText } from '@/core/theme/use-theme';
 import { CLOCK_TIME_PATTERN, padTwoDigits } from '@/core/time/time';
 
 const messages = defineMessages({
@@ -32,7 +32,6 @@ const messages = defineMessages({
 const useStyles = createStylesHook((colors) => ({
   field: { flex: 1 },
   input: {
-    ...textStyles.display,
     width: '100%',
     paddingVertical: spacing.md,
     borderRadius: radii.xl,
@@ -45,6 +44,11 @@ const useStyles = createStylesHook((colors) => ({
   invalidInput: { color: colors.danger },
 }));
 
+/** Enlarged `display` digits are wider than a field. */
+function useDigitsVariant(): TextVariant {
+  return useIsLargeText() ? 'title' : 'display';
+}
+
 interface DigitsFieldProps {
   readonly label: string;
   readonly text: string;
@@ -55,6 +59,7 @@ interface DigitsFieldProps {
 
 function DigitsField({ label, text, modulus, onChange }: DigitsFieldProps): ReactElement {
   const styles = useStyles();
+  const digitsVariant = useDigitsVariant();
   const { increase, decrease } = useMessages(messages);
   const addToValue = (step: number): void =>
     onChange(padTwoDigits((Number(text) + step + modulus) % modulus));
@@ -74,7 +79,11 @@ function DigitsField({ label, text, modulus, onChange }: DigitsFieldProps): Reac
         value={text}
         onChangeText={(typedText) => onChange(typedText.replace(/\D/g, ''))}
         onBlur={() => onChange(padTwoDigits(Number(text)))}
-        style={[styles.input, Number(text) >= modulus && styles.invalidInput]}
+        style={[
+          textStyles[digitsVariant],
+          styles.input,
+          Number(text) >= modulus && styles.invalidInput,
+        ]}
       />
       <IconButton
         icon={ChevronDown}
@@ -94,6 +103,7 @@ export function BrowserTimePicker({
   onCancel,
 }: TimePickerProps): ReactElement {
   const labels = useMessages(messages);
+  const digitsVariant = useDigitsVariant();
   const [hour, setHour] = useState(initialTime.slice(0, 2));
   const [minute, setMinute] = useState(initialTime.slice(3, 5));
   const time = `${padTwoDigits(Number(hour))}:${padTwoDigits(Number(minute))}`;
@@ -106,7 +116,7 @@ export function BrowserTimePicker({
     >
       <Row>
         <DigitsField label={labels.hour} text={hour} modulus={24} onChange={setHour} />
-        <AppText variant="display" aria-hidden>
+        <AppText variant={digitsVariant} aria-hidden>
           :
         </AppText>
         <DigitsField label={labels.minute} text={minute} modulus={60} onChange={setMinute} />

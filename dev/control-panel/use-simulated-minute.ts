@@ -6,5 +6,8 @@ import type { FakeClock } from '../fakes/fake-clock';
 
 /** Unlike `useNow`, it also advances while the simulated screen is off. */
 export function useSimulatedMinute(clock: FakeClock): Instant {
-  return useSyncExternalStore(clock.onChange, () => clock.now() - (clock.now() % MINUTE_MS));
+  return useSyncExternalStore(
+    clock.onChange,
+    () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS,
+  );
 }
