@@ -91,9 +91,9 @@ test('a transfer on foot names the other station and the train that can be caugh
 });
 
 test('a station that shares its name shows its city', async () => {
-  await renderStation('padre-cicero-crato');
+  await renderStation('padre-cicero-fortaleza');
 
-  expect(screen.getByText('Crato')).toBeOnTheScreen();
+  expect(screen.getByText('Fortaleza')).toBeOnTheScreen();
 });
 
 test('accessibility lists what the station has and lacks', async () => {
