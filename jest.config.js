@@ -8,7 +8,7 @@ const moduleNameMapper = {
 /** The Node tests whose results could depend on the phone's time zone. */
 const CLOCK_TESTS = [
   '<rootDir>/src/core/time/**/*.test.ts',
-  '<rootDir>/src/features/{bikes,commutes,fares,home,planner,routines,timetable}/**/*.test.ts',
+  '<rootDir>/src/features/{bikes,commutes,fares,home,lines,planner,routines,station-detail,timetable}/**/*.test.ts',
 ];
 
 function createNodeProject(displayName, timeZone, testMatch) {

@@ -75,7 +75,6 @@ export interface FakeDevices extends Devices {
   readonly map: FakeComponent<MapViewProps>;
   /** Records the props of `TimePicker`: `timePicker.getProps().onConfirm('07:30')` picks a time. */
   readonly timePicker: FakeComponent<TimePickerProps>;
-  readonly setLanguageTags: (languageTags: readonly string[]) => void;
   /**
    * Simulates the end of the app's process: removes its listeners and keeps what the operating
    * system keeps (storage, notifications, tracking), so new services can start on these devices.
@@ -90,8 +89,8 @@ export function createFakeDevices(options: FakeDeviceOptions = {}): FakeDevices 
     position = DEFAULT_POSITION,
     locationPermission = 'granted',
     notificationPermission = 'granted',
+    languageTags = ['en-US'],
   } = options;
-  let { languageTags = ['en-US'] } = options;
 
   const lifecycle = createFakeLifecycle(options.isActive);
   const clock = createFakeClock(now, lifecycle);
@@ -125,9 +124,6 @@ export function createFakeDevices(options: FakeDeviceOptions = {}): FakeDevices 
     TimePicker: timePicker.Component,
     map,
     timePicker,
-    setLanguageTags: (nextLanguageTags) => {
-      languageTags = nextLanguageTags;
-    },
     terminateApp: () => {
       for (const fake of [clock, lifecycle, location, notifications]) fake.removeListeners();
     },

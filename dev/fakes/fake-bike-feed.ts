@@ -4,26 +4,16 @@ import type { BikeCount, BikeFeed } from '@/core/devices/bike-feed';
 import { createError } from '@/core/errors/app-error';
 
 export interface FakeBikeFeed extends BikeFeed {
-  readonly setCounts: (counts: readonly BikeCount[]) => void;
   readonly setFailing: (isFailing: boolean) => void;
-  readonly getFetchCount: () => number;
 }
 
-export function createFakeBikeFeed(initialCounts: readonly BikeCount[] = []): FakeBikeFeed {
-  let counts = initialCounts;
+export function createFakeBikeFeed(counts: readonly BikeCount[] = []): FakeBikeFeed {
   let isFailing = false;
-  let fetchCount = 0;
   return {
-    fetchCounts: () => {
-      fetchCount += 1;
-      return isFailing ? errAsync(createError('networkUnavailable', 'offline')) : okAsync(counts);
-    },
-    setCounts: (nextCounts) => {
-      counts = nextCounts;
-    },
+    fetchCounts: () =>
+      isFailing ? errAsync(createError('networkUnavailable', 'offline')) : okAsync(counts),
     setFailing: (nextIsFailing) => {
       isFailing = nextIsFailing;
     },
-    getFetchCount: () => fetchCount,
   };
 }

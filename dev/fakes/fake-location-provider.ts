@@ -33,7 +33,6 @@ export interface FakeLocationProvider extends LocationProvider, FakePermission {
   readonly getTracking: () => FakeTracking | undefined;
   /** Moves the position and, where a phone would, runs the tracking task to completion. */
   readonly deliverFixes: (fixes: readonly LocationFix[]) => Promise<void>;
-  readonly isWatching: () => boolean;
   readonly removeListeners: () => void;
 }
 
@@ -110,7 +109,6 @@ export function createFakeLocationProvider(options: FakeLocationOptions): FakeLo
       if (tracking === undefined || !canLocate()) return;
       if (tracking.mode === 'background' || lifecycle.isActive()) await runTrackingTask?.(fixes);
     },
-    isWatching: updates.hasListeners,
     removeListeners: updates.removeListeners,
   };
 }

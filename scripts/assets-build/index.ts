@@ -5,6 +5,7 @@ import { Resvg } from '@resvg/resvg-js';
 
 import { drawLogo, type LogoOptions } from './logo';
 import { synthesizeTriangleWav } from './triangle-sound';
+import { encodeWav, SAMPLE_RATE } from './wav';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 const BRAND_COLORS = { lineColor: '#F5B82E', stationColor: '#FFFFFF' };
@@ -36,3 +37,5 @@ for (const [name, options] of Object.entries(IMAGES)) {
   writeAsset(`images/${name}.png`, renderer.render().asPng());
 }
 writeAsset('sounds/triangle.wav', synthesizeTriangleWav());
+// iOS vibrates only for a notification that has a sound, so the silent alert plays half a second of this.
+writeAsset('sounds/silence.wav', encodeWav(new Array<number>(SAMPLE_RATE / 2).fill(0)));
