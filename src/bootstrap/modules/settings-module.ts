@@ -3,13 +3,14 @@ import { Result, ResultAsync } from 'neverthrow';
 import type { KeyValueStore } from '@/core/devices/storage';
 import type { AppError } from '@/core/errors/app-error';
 import { bindEraseData, type EraseData } from '@/features/settings/presentation/use-erase-data';
+import { DATA_VERSIONS_KEY } from '@/features/transit-data/data/stored-versions';
 
 import type { BaseServices } from '../base-services';
 import type { FeatureModule } from '../feature-module';
 
 /** Every other key counts as personal, so that a new store is erased by default. */
 function isPersonalKey(key: string): boolean {
-  return !key.startsWith('system/') && key !== 'data-versions';
+  return !key.startsWith('system/') && key !== DATA_VERSIONS_KEY;
 }
 
 function removePersonalKeys(keyValues: KeyValueStore): ResultAsync<unknown, AppError> {
