@@ -6,10 +6,11 @@ import { Root } from '@/root';
 import { DevTools } from '../control-panel/dev-tools';
 import { createBrowserSimulation } from './create-browser-simulation';
 import { parsePreviewParameters } from './preview-parameters';
-import { simulateFontScale, simulateInsets } from './simulate-display';
+import { simulateFontScale, simulateInsets, simulateNoScreenReader } from './simulate-display';
 
 async function startPreview(): Promise<void> {
   const parameters = parsePreviewParameters(location.search);
+  simulateNoScreenReader();
   if (parameters.fontScale !== undefined) simulateFontScale(parameters.fontScale);
   if (parameters.insets !== undefined) simulateInsets(parameters.insets);
 

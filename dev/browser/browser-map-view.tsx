@@ -7,7 +7,6 @@ import {
 } from 'maplibre-gl';
 import { PMTiles, Protocol } from 'pmtiles';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { MapAssetUrls, MapLimits, MapViewProps } from '@/core/devices/map-view';
 
@@ -53,8 +52,6 @@ function createConstraint({
 }
 
 configureMaplibre();
-// react-native-web always reports a screen reader, which would keep the sheet over the map.
-AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 
 export function BrowserMapView({
   createStyle,

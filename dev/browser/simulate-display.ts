@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 export interface VerticalInsets {
   readonly top: number;
@@ -25,4 +25,9 @@ export function simulateInsets({ top, bottom }: VerticalInsets): void {
   addStyleRule(
     `body > [style*="safe-area-inset-top"] { padding: ${top}px 0 ${bottom}px !important; }`,
   );
+}
+
+/** react-native-web always reports a screen reader, which would keep the sheet over the map. */
+export function simulateNoScreenReader(): void {
+  AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, use } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationHost } from '@/core/notices/confirmation-host';
 import { NoticeHost } from '@/core/notices/notice-host';
@@ -12,7 +13,7 @@ import { OverlaysContext } from './app-provider';
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
   return (
-    <>
+    <SafeAreaProvider>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
@@ -23,6 +24,6 @@ export function RootLayout(): ReactElement {
       ))}
       <NoticeHost />
       <ConfirmationHost />
-    </>
+    </SafeAreaProvider>
   );
 }

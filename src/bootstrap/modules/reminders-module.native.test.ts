@@ -1,4 +1,8 @@
-import { createNewOperationFiles, createRetimedFiles, createValidFiles } from '@dev/data-server/published-files';
+import {
+  createNewOperationFiles,
+  createRetimedFiles,
+  createValidFiles,
+} from '@dev/data-server/published-files';
 import { parseInstant } from '@tests/support/instants';
 import { createReminder, createRoutine, publishFiles } from '@tests/support/routines';
 import { type AppOptions, type StartedApp, startServices } from '@tests/support/start-services';
@@ -87,7 +91,10 @@ test('a language change renames the channels and rewrites the notifications', as
 });
 
 test('schedules what the system refused once notifications are allowed', async () => {
-  const app = await startServices({ notificationPermission: 'denied', records: { 'routine/work': routine } });
+  const app = await startServices({
+    notificationPermission: 'denied',
+    records: { 'routine/work': routine },
+  });
   app.devices.notifications.setScheduleFailing(true);
   await app.services.synchronize();
   app.devices.notifications.setScheduleFailing(false);
@@ -101,7 +108,9 @@ test('reports a failed schedule', async () => {
   app.devices.notifications.setScheduleFailing(true);
   await app.services.reminders.routineStore.getState().save({ ...routine, name: 'Office' });
   await flushUpdates();
-  expect(app.services.noticeStore.getState().notice).toMatchObject({ error: { messageKey: 'notificationFailed' } });
+  expect(app.services.noticeStore.getState().notice).toMatchObject({
+    error: { messageKey: 'notificationFailed' },
+  });
 });
 
 test('plans no Sunday notice before onboarding', async () => {

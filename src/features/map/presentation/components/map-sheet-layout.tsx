@@ -151,7 +151,7 @@ export function MapSheetLayout({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <BottomSheetScrollView testID="sheet-content">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" testID="sheet-content">
             <View style={[styles.content, { paddingBottom: sheetInset + spacing.xl }]}>
               {children}
             </View>
