@@ -22,17 +22,24 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+/** Returns the value that `cache` holds for `key`, after storing `compute()` if there is none. */
+export function getOrCompute<Key, Value extends object>(
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  compute: () => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = compute();
+    cache.set(key, value);
+  }
+  return value;
+}
+
 /** Caches the result of `compute` for as long as its argument is reachable. */
 export function memoizeByObject<Key extends object, Value extends object>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
   const values = new WeakMap<Key, Value>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) {
-      value = compute(key);
-      values.set(key, value);
-    }
-    return value;
-  };
+  return (key) => getOrCompute(values, key, () => compute(key));
 }

@@ -6,6 +6,7 @@ import {
   NOTIFICATION_CHANNELS,
   type NotificationChannel,
 } from '@/core/devices/notification-scheduler';
+import { notificationTargetSchema } from '@/core/notifications/notification-target-schema';
 import { z } from '@/core/validation/zod';
 
 import { ALERT_VIBRATION_PATTERN, CHANNEL_SETTINGS } from './notification-channels';
@@ -14,10 +15,7 @@ import { ALERT_VIBRATION_PATTERN, CHANNEL_SETTINGS } from './notification-channe
 const payloadSchema = z.object({
   channel: z.enum(NOTIFICATION_CHANNELS),
   deliverAt: z.number(),
-  target: z.union([
-    z.object({ type: z.literal('route'), href: z.string() }),
-    z.object({ type: z.literal('link'), url: z.string() }),
-  ]),
+  target: notificationTargetSchema,
 });
 
 function getContentSound(channel: NotificationChannel): string | boolean {

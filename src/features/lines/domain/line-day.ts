@@ -7,6 +7,7 @@ import {
   type LocalDate,
   toInstant,
 } from '@/core/time/time';
+import { findLinePatterns } from '@/features/timetable/domain/boarding-hours';
 import { getLineService, listServiceDates } from '@/features/timetable/domain/line-service';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
@@ -32,11 +33,8 @@ export function findLineHours(
   lineId: string,
   serviceDate: LocalDate,
 ): LineHours | undefined {
-  const { status, service } = getLineService(data, lineId, serviceDate);
-  const trips = data.timetable.patterns
-    .filter((pattern) => pattern.lineId === lineId && pattern.serviceId === service?.serviceId)
-    .flatMap((pattern) => pattern.trips);
-  if (trips.length === 0) return undefined;
+  const trips = findLinePatterns(data, lineId, serviceDate)?.flatMap((pattern) => pattern.trips);
+  if (trips === undefined) return undefined;
 
   const starts = trips.map(({ departures }) => getItem(departures, 0));
   return {
@@ -44,7 +42,7 @@ export function findLineHours(
     firstDeparture: Math.min(...starts),
     lastDeparture: Math.max(...starts),
     lastArrival: Math.max(...trips.map(({ arrivals }) => getItem(arrivals, arrivals.length - 1))),
-    isEstimate: status === 'unconfirmed',
+    isEstimate: getLineService(data, lineId, serviceDate).status === 'unconfirmed',
   };
 }
 

@@ -1,13 +1,5 @@
 import { commonMessages } from '@/core/i18n/common-messages';
-import { formatWeekday } from '@/core/i18n/format';
 import type { Language } from '@/core/i18n/messages';
-import {
-  countDaysBetween,
-  formatDayMonth,
-  getLocalDate,
-  type Instant,
-  type LocalDate,
-} from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
@@ -38,17 +30,4 @@ export function formatSpokenRoute(
 
 export function toSpokenText(text: string, language: Language): string {
   return text.replaceAll('→', notificationMessages[language].spokenArrow);
-}
-
-/** Formats as `Tuesday 12/01`. */
-export function formatDay(date: LocalDate, language: Language): string {
-  return `${formatWeekday(date, language)} ${formatDayMonth(date)}`;
-}
-
-/** Formats as `today`, `tomorrow` or `Thursday 14/01`. */
-export function formatRelativeDay(instant: Instant, now: Instant, language: Language): string {
-  const date = getLocalDate(instant);
-  const { today, tomorrow } = commonMessages[language];
-  const name = [today, tomorrow][countDaysBetween(getLocalDate(now), date)];
-  return name?.toLowerCase() ?? formatDay(date, language);
 }

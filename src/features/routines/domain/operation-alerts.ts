@@ -1,11 +1,11 @@
 import { capitalizeText, formatList } from '@/core/i18n/format';
+import { formatWeekdayDate } from '@/core/i18n/format-day';
 import type { Language } from '@/core/i18n/messages';
 import { DAY_SECONDS, getLocalDate, type Instant, toInstant } from '@/core/time/time';
 import { announcementMessages } from '@/features/announcements/messages';
 import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import { getLine, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import { formatDay } from './format';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 
 /** Returns the operations of today or later whose id is not in `knownIds`. */
@@ -28,7 +28,7 @@ function describeOperation(
   const lines =
     lineIds.length === data.linesById.size ? messages.allLines : formatList(lineNames, language);
   const sentences = [
-    `${capitalizeText(formatDay(date, language))} · ${lines}.`,
+    `${capitalizeText(formatWeekdayDate(date, language))} · ${lines}.`,
     `${messages.effects[effect.type]}.`,
   ];
   if (isFareWaived) sentences.push(`${messages.fareWaived}.`);

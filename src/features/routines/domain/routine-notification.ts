@@ -1,7 +1,7 @@
-import { getItem, memoizeByObject } from '@/core/collections';
-import { getOrCompute } from '@/core/get-or-compute';
+import { getItem, getOrCompute, memoizeByObject } from '@/core/collections';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { capitalizeText, formatDuration, formatList } from '@/core/i18n/format';
+import { formatWeekdayDate } from '@/core/i18n/format-day';
 import type { Language } from '@/core/i18n/messages';
 import { getRoutineEditorHref } from '@/core/navigation/routes';
 import {
@@ -20,7 +20,7 @@ import {
 import { getLine, getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay, formatRoute } from './format';
+import { formatRoute } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import type { Routine } from './routine';
 import { getTripHref } from './train-href';
@@ -55,7 +55,7 @@ function describeTrains(
 
   const sentences = [`${origin} → ${destination}.`, `${direction}${transfers}.`];
   if (first.isEstimate)
-    sentences.unshift(messages.unconfirmed(formatDay(first.serviceDate, language)));
+    sentences.unshift(messages.unconfirmed(formatWeekdayDate(first.serviceDate, language)));
   sentences.push(
     later.length > 0 ? messages.laterTrains(formatList(laterTimes, language)) : messages.lastTrain,
   );
@@ -72,7 +72,7 @@ function describeTripDay(
 ): NotificationText {
   const messages = notificationMessages[language];
   const route = formatRoute(data, routine, language);
-  const day = formatDay(getLocalDate(departAt), language);
+  const day = formatWeekdayDate(getLocalDate(departAt), language);
 
   switch (tripDay.status) {
     case 'trains':

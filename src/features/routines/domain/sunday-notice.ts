@@ -1,6 +1,6 @@
-import { getItem, groupItems, memoizeByObject } from '@/core/collections';
-import { getOrCompute } from '@/core/get-or-compute';
+import { getItem, getOrCompute, groupItems, memoizeByObject } from '@/core/collections';
 import { formatList, formatWeekday } from '@/core/i18n/format';
+import { formatWeekdayDate } from '@/core/i18n/format-day';
 import type { Language } from '@/core/i18n/messages';
 import { ROUTES } from '@/core/navigation/routes';
 import {
@@ -24,7 +24,6 @@ import type { Station } from '@/features/transit-data/domain/timetable';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay } from './format';
 import { WEEK_DAY_COUNT } from './occurrences';
 import type { PlannedNotification } from './planned-notification';
 
@@ -76,7 +75,7 @@ function buildSundayNotice(
       `${formatClockTime(seconds)} (${station?.name ?? getStation(data, stationId).region})`,
   );
   const resumes = messages.resumes(
-    (isThisWeek ? formatWeekday : formatDay)(resumeDate, language),
+    (isThisWeek ? formatWeekday : formatWeekdayDate)(resumeDate, language),
     formatList(times, language),
   );
   const isEstimate = trains.some((train) => train.isEstimate);

@@ -1,11 +1,12 @@
 import { getItem, groupItems } from '@/core/collections';
 import { capitalizeText, formatList } from '@/core/i18n/format';
+import { formatWeekdayDate } from '@/core/i18n/format-day';
 import type { Language } from '@/core/i18n/messages';
 import { formatInstantTime, getLocalDate } from '@/core/time/time';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatDay, formatRoute } from './format';
+import { formatRoute } from './format';
 import { WEEK_MS } from './occurrences';
 import type { NotificationText, RefreshAlert } from './planned-notification';
 import type { TrainChange } from './train-changes';
@@ -39,7 +40,7 @@ function describeChange(
   language: Language,
 ): NotificationText {
   const messages = notificationMessages[language];
-  const day = capitalizeText(formatDay(getLocalDate(change.previous.departAt), language));
+  const day = capitalizeText(formatWeekdayDate(getLocalDate(change.previous.departAt), language));
   const sentences = [
     `${formatRoute(data, change.route, language)}.`,
     `${day}: ${describeTimes(change, language)}.`,

@@ -1,13 +1,11 @@
 import { type Instant, MINUTE_MS } from '@/core/time/time';
 import type { RouteQuery } from '@/features/routing/domain/day-itineraries';
-import { findItineraries } from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import {
   getArrivalInstant,
   getDepartureInstant,
   isWalkOnly,
-  type Itinerary,
 } from '@/features/routing/domain/itinerary';
-import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
 import { listRemainingDepartures } from '@/features/timetable/domain/departures';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
@@ -41,26 +39,13 @@ export function hasRouteStations(data: TransitData, route: TrainRoute): boolean 
   );
 }
 
-/** Like `findItineraries`, but falls back to trips that the planner offers in two parts. */
-export function findTripItineraries(
-  data: TransitData,
-  { fromId, toId }: RouteQuery,
-  departAt: Instant,
-  count: number,
-): Itinerary[] {
-  const query = { fromId, toId, departAt, count };
-  const itineraries = findItineraries(data, query);
-  if (itineraries.length > 0) return itineraries;
-  return findItineraries(data, { ...query, maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT });
-}
-
 function* listTripTrains(data: TransitData, route: RouteQuery, startAt: Instant): Generator<Train> {
-  let [itinerary] = findTripItineraries(data, route, startAt, 1);
+  let [itinerary] = findTripItineraries(data, { ...route, departAt: startAt, count: 1 });
   while (itinerary !== undefined && !isWalkOnly(itinerary)) {
     const departAt = floorToMinute(getDepartureInstant(itinerary));
     const arriveAt = floorToMinute(getArrivalInstant(itinerary));
     yield { departAt, arriveAt, isEstimate: itinerary.isEstimate };
-    [itinerary] = findTripItineraries(data, route, departAt + MINUTE_MS, 1);
+    [itinerary] = findTripItineraries(data, { ...route, departAt: departAt + MINUTE_MS, count: 1 });
   }
 }
 

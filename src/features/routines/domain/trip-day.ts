@@ -1,13 +1,14 @@
 import { getLocalDate, type Instant } from '@/core/time/time';
 import type { RouteQuery } from '@/features/routing/domain/day-itineraries';
 import { findLastItinerary } from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import { isWalkOnly, type Itinerary } from '@/features/routing/domain/itinerary';
 import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
 import { getLineService } from '@/features/timetable/domain/line-service';
 import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import { findTripItineraries, hasRouteStations } from './trains';
+import { hasRouteStations } from './trains';
 
 /** What the timetable says about a trip from one instant on. */
 export type TripDay =
@@ -47,7 +48,12 @@ function explainMissingTrains(data: TransitData, route: RouteQuery, departAt: In
 
 export function findTripDay(data: TransitData, route: RouteQuery, departAt: Instant): TripDay {
   if (!hasRouteStations(data, route)) return { status: 'station_removed' };
-  const [first, ...later] = findTripItineraries(data, route, departAt, TRAIN_COUNT);
+  const [first, ...later] = findTripItineraries(data, {
+    fromId: route.fromId,
+    toId: route.toId,
+    departAt,
+    count: TRAIN_COUNT,
+  });
   if (first === undefined) return explainMissingTrains(data, route, departAt);
   return isWalkOnly(first) ? { status: 'walk', walk: first } : { status: 'trains', first, later };
 }

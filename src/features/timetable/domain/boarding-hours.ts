@@ -24,14 +24,21 @@ const measurePatterns = memoizeByObject((patterns: readonly TripPattern[]): Boar
   };
 });
 
-/** Returns undefined when the line has no trips to show on `date`. */
+/** Returns the patterns to show for the line on `date`, or undefined when it has no trips. */
+export function findLinePatterns(
+  data: TransitData,
+  lineId: string,
+  date: LocalDate,
+): readonly TripPattern[] | undefined {
+  const { service } = getLineService(data, lineId, date);
+  return service && getPatternsByLineAndService(data).get(`${lineId} ${service.serviceId}`);
+}
+
 export function getBoardingHours(
   data: TransitData,
   lineId: string,
   date: LocalDate,
 ): BoardingHours | undefined {
-  const { service } = getLineService(data, lineId, date);
-  const patterns =
-    service && getPatternsByLineAndService(data).get(`${lineId} ${service.serviceId}`);
+  const patterns = findLinePatterns(data, lineId, date);
   return patterns && measurePatterns(patterns);
 }

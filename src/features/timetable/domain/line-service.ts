@@ -1,4 +1,4 @@
-import { memoizeByObject } from '@/core/collections';
+import { getOrCompute, memoizeByObject } from '@/core/collections';
 import { addLocalDays, getWeekday, type LocalDate } from '@/core/time/time';
 import type { Holiday, SpecialOperation } from '@/features/transit-data/domain/rules';
 import type { Line, ServiceDay } from '@/features/transit-data/domain/timetable';
@@ -103,14 +103,9 @@ const getLineServiceCache = memoizeByObject<TransitData, Map<string, LineService
 
 /** Decides what runs on one line on one service day. Every screen and notification relies on it. */
 export function getLineService(data: TransitData, lineId: string, date: LocalDate): LineService {
-  const cache = getLineServiceCache(data);
-  const key = `${date} ${lineId}`;
-  let lineService = cache.get(key);
-  if (lineService === undefined) {
-    lineService = resolveLineService(data, getLine(data, lineId), date);
-    cache.set(key, lineService);
-  }
-  return lineService;
+  return getOrCompute(getLineServiceCache(data), `${date} ${lineId}`, () =>
+    resolveLineService(data, getLine(data, lineId), date),
+  );
 }
 
 /** Yields `firstDate` and the following dates on which to look for the next train. */

@@ -14,6 +14,7 @@ import type { AppError } from '@/core/errors/app-error';
 import { errorMessages } from '@/core/errors/error-messages';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { capitalizeText, formatDuration, formatSpokenDuration } from '@/core/i18n/format';
+import { formatWeekdayDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { ROUTES } from '@/core/navigation/routes';
 import { useNotices } from '@/core/notices/use-notices';
@@ -27,7 +28,7 @@ import {
   listReminderOffsets,
   type ReminderDeparture,
 } from '../../domain/departure-reminder';
-import { formatDay, formatRoute } from '../../domain/format';
+import { formatRoute } from '../../domain/format';
 import { reminderMessages } from '../../messages/reminder-messages';
 import { useCancelReminder, useFindReminder } from '../hooks/use-departure-reminders';
 import { useNotificationPrompt } from '../hooks/use-notification-prompt';
@@ -67,7 +68,7 @@ export function ReminderDialog({ departure, onClose }: ReminderDialogProps): Rea
     }, setError);
   }
 
-  const day = capitalizeText(formatDay(getLocalDate(departure.departAt), language));
+  const day = capitalizeText(formatWeekdayDate(getLocalDate(departure.departAt), language));
   return (
     <Dialog
       title={messages.remindMe(formatInstantTime(departure.departAt))}

@@ -45,7 +45,7 @@ test.each([
 });
 
 test.each([
-  ['campo-dos-velhos', 'No bike share in Sobral'],
+  ['campo-dos-velhos', 'No bike share listed for Sobral'],
   ['maracanau', 'No bike-share station within 2 km'],
 ])('near %s it says "%s"', async (stationId, expectedText) => {
   await renderApp(`/bike?stationId=${stationId}`);

@@ -4,11 +4,12 @@ import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { SentenceView } from '@/core/components/sentence-view';
 import { Column, Row } from '@/core/components/stack';
+import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { formatInstantTime } from '@/core/time/time';
+import { formatInstantTime, getLocalDate } from '@/core/time/time';
 import { useNow } from '@/core/time/use-now';
 import { hasFieldErrors } from '@/core/validation/weekly-trip';
-import { formatRelativeDay, toSpokenText } from '@/features/routines/domain/format';
+import { toSpokenText } from '@/features/routines/domain/format';
 import { findNextRoutineNotification } from '@/features/routines/domain/notification-plan';
 import { type Routine, validateRoutine } from '@/features/routines/domain/routine';
 import { routineMessages } from '@/features/routines/messages/routine-messages';
@@ -28,7 +29,7 @@ export function NotificationPreview({ routine }: { readonly routine: Routine }):
   const deliveryText =
     next &&
     messages.dayAtTime(
-      formatRelativeDay(next.deliverAt, now, language),
+      formatRelativeDate(getLocalDate(next.deliverAt), getLocalDate(now), language),
       formatInstantTime(next.deliverAt),
     );
   const spokenText = next ? `${deliveryText}. ${next.title}. ${next.body}` : placeholder;

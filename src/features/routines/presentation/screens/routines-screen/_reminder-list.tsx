@@ -8,8 +8,9 @@ import { Section } from '@/core/components/section';
 import { Row } from '@/core/components/stack';
 import { SwipeDeleteList, type SwipeDeleteRow } from '@/core/components/swipe-delete-list';
 import { capitalizeText } from '@/core/i18n/format';
+import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { formatInstantTime } from '@/core/time/time';
+import { formatInstantTime, getLocalDate } from '@/core/time/time';
 import { useNow } from '@/core/time/use-now';
 import {
   type CheckedReminder,
@@ -17,11 +18,7 @@ import {
   listUpcomingReminders,
   type ReminderDeparture,
 } from '@/features/routines/domain/departure-reminder';
-import {
-  formatRelativeDay,
-  formatRoute,
-  formatSpokenRoute,
-} from '@/features/routines/domain/format';
+import { formatRoute, formatSpokenRoute } from '@/features/routines/domain/format';
 import { reminderMessages } from '@/features/routines/messages/reminder-messages';
 import { routineMessages } from '@/features/routines/messages/routine-messages';
 import { ReminderDialog } from '@/features/routines/presentation/components/reminder-dialog';
@@ -54,7 +51,9 @@ export function ReminderList({ reminders }: ReminderListProps): ReactElement | n
   function renderRow(checked: CheckedReminder): SwipeDeleteRow {
     const { reminder, departAt, deliverAt } = checked;
     const time = formatInstantTime(departAt);
-    const day = capitalizeText(formatRelativeDay(departAt, now, language));
+    const day = capitalizeText(
+      formatRelativeDate(getLocalDate(departAt), getLocalDate(now), language),
+    );
     const notifyText = capitalizeText(messages.remindAt(formatInstantTime(deliverAt)));
     const warning = getWarning(checked);
     const spokenParts = [

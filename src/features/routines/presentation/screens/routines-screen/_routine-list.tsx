@@ -13,15 +13,13 @@ import { Touchable } from '@/core/components/touchable';
 import { formatSpokenWeekdays, formatWeekdays } from '@/core/forms/format-weekdays';
 import { useDeleteRecord } from '@/core/forms/use-delete-record';
 import { capitalizeText, formatDuration, formatSpokenDuration } from '@/core/i18n/format';
+import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { getRoutineEditorHref } from '@/core/navigation/routes';
 import { useNotices } from '@/core/notices/use-notices';
+import { getLocalDate } from '@/core/time/time';
 import { useNow } from '@/core/time/use-now';
-import {
-  formatRelativeDay,
-  formatRoute,
-  formatSpokenRoute,
-} from '@/features/routines/domain/format';
+import { formatRoute, formatSpokenRoute } from '@/features/routines/domain/format';
 import { findNextRoutineNotification } from '@/features/routines/domain/notification-plan';
 import type { Routine } from '@/features/routines/domain/routine';
 import { hasRouteStations } from '@/features/routines/domain/trains';
@@ -46,7 +44,9 @@ export function RoutineList({ routines }: { readonly routines: readonly Routine[
       ? findNextRoutineNotification(data, routine, now, language)
       : undefined;
     if (next === undefined) return { icon: BellOff, text: messages.off };
-    const day = capitalizeText(formatRelativeDay(next.departAt, now, language));
+    const day = capitalizeText(
+      formatRelativeDate(getLocalDate(next.departAt), getLocalDate(now), language),
+    );
     return { icon: TrainFront, text: `${day}: ${next.summary}`, tone: 'text' };
   }
 
