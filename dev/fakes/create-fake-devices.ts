@@ -107,6 +107,7 @@ export function createFakeDevices(options: FakeDeviceOptions = {}): FakeDevices 
   return {
     appVersion: packageJson.version,
     getLanguageTags: () => languageTags,
+    setNativeTheme: () => undefined,
     clock,
     lifecycle,
     location,

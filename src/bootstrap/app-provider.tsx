@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { bindDevices } from '@/core/devices/use-devices';
 import { LanguageContext } from '@/core/i18n/use-messages';
+import { bindOverlayStore } from '@/core/navigation/overlay-store';
 import { bindNoticeStore } from '@/core/notices/use-notices';
 import { bindPermissionStore } from '@/core/permissions/use-permissions';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/core/theme/use-theme';
@@ -31,13 +32,17 @@ export const OverlaysContext = createContext<readonly ComponentType[]>([]);
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
-function useSynchronization({ devices, synchronize }: Services): void {
+function useSynchronization({ devices, permissionStore, synchronize }: Services): void {
   useEffect(() => {
     void synchronize();
     return devices.lifecycle.onActiveChange((isActive) => {
       if (isActive) void synchronize();
     });
   }, [devices, synchronize]);
+  useEffect(
+    () => devices.lifecycle.onFocus(() => void permissionStore.getState().reload()),
+    [devices, permissionStore],
+  );
 }
 
 /** Hands the services, the language and the theme to the routes. */
@@ -47,10 +52,12 @@ export function AppProvider({ services, children }: AppProviderProps): ReactElem
   const systemTheme = useColorScheme();
   const isDark = (themePreference === 'system' ? systemTheme : themePreference) === 'dark';
   useSynchronization(services);
+  useEffect(() => services.devices.setNativeTheme(themePreference), [services, themePreference]);
 
   const providers = [
     bindDevices(services.devices),
     bindNoticeStore(services.noticeStore),
+    bindOverlayStore(services.overlayStore),
     bindPermissionStore(services.permissionStore),
     bindProfileStore(services.profileStore),
     bindPositionStore(services.positionStore),

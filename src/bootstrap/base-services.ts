@@ -1,5 +1,6 @@
 import type { Devices } from '@/core/devices/devices';
 import { type Language, resolveLanguage } from '@/core/i18n/messages';
+import { createOverlayStore, type OverlayStore } from '@/core/navigation/overlay-store';
 import { createNoticeStore, type NoticeStore } from '@/core/notices/notice-store';
 import { createPermissionStore, type PermissionStore } from '@/core/permissions/permission-store';
 import {
@@ -16,6 +17,7 @@ import { createTransitDataStore } from '@/features/transit-data/presentation/tra
 export interface BaseServices {
   readonly devices: Devices;
   readonly noticeStore: NoticeStore;
+  readonly overlayStore: OverlayStore;
   readonly permissionStore: PermissionStore;
   readonly profileStore: ProfileStore;
   readonly positionStore: PositionStore;
@@ -35,6 +37,7 @@ export function createBaseServices(
   return {
     devices,
     noticeStore: createNoticeStore(),
+    overlayStore: createOverlayStore(),
     permissionStore,
     profileStore,
     positionStore: createPositionStore(devices, permissionStore),

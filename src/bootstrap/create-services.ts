@@ -1,4 +1,5 @@
 import type { Devices } from '@/core/devices/devices';
+import { tryAsync } from '@/core/errors/app-error';
 
 import { type BaseServices, createBaseServices } from './base-services';
 import type { FeatureModule } from './feature-module';
@@ -42,13 +43,19 @@ export function createServices(devices: Devices): Services {
   ];
 
   async function hydrate(): Promise<void> {
+    const { showError } = base.noticeStore.getState();
     await Promise.all([
-      base.profileStore.getState().hydrate().orTee(base.noticeStore.getState().showError),
+      base.profileStore.getState().hydrate().orTee(showError),
       base.transitDataStore.getState().hydrate(),
     ]);
     await devices.notifications.configureChannels(base.getLanguage());
     await base.permissionStore.getState().reload();
-    await Promise.all(modules.map((module) => module.hydrate?.()));
+    // An exception in one module would otherwise hold the splash screen on every launch.
+    await Promise.all(
+      modules.map((module) =>
+        tryAsync(async () => module.hydrate?.(), 'storageReadFailed').orTee(showError),
+      ),
+    );
   }
 
   async function synchronize(): Promise<void> {

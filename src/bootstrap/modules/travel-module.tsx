@@ -33,7 +33,9 @@ export function createTravelModule(base: BaseServices): TravelModule {
   // iOS and Android answer a permission prompt without a resume.
   permissionStore.subscribe((state, previous) => {
     const hasChanged =
-      state.location !== previous.location || state.notifications !== previous.notifications;
+      state.location !== previous.location ||
+      state.isLocationEnabled !== previous.isLocationEnabled ||
+      state.notifications !== previous.notifications;
     if (hasChanged) void service.resume();
   });
 

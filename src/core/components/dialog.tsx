@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { createStylesHook } from '@/core/theme/use-theme';
 
+import { AppModal } from './app-modal';
 import { AppText } from './app-text';
 import { Column } from './stack';
 
@@ -43,14 +44,7 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
     paddingBottom: insets.bottom + spacing.md,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent animationType="fade" label={title} onClose={onClose}>
       <View style={[styles.scrim, padding]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <ScrollView style={styles.panel} contentContainerStyle={styles.content} bounces={false}>
@@ -67,6 +61,6 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
           <Column gap="sm">{children}</Column>
         </ScrollView>
       </View>
-    </Modal>
+    </AppModal>
   );
 }

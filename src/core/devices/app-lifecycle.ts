@@ -3,4 +3,9 @@ export interface AppLifecycle {
   readonly isActive: () => boolean;
   /** Returns the unsubscribe function. */
   readonly onActiveChange: (listener: (isActive: boolean) => void) => () => void;
+  /**
+   * Reports that a system panel over the app has closed. The rider can switch location on in such
+   * a panel while the app stays active. Returns the unsubscribe function.
+   */
+  readonly onFocus: (listener: () => void) => () => void;
 }

@@ -18,6 +18,8 @@ export interface Devices {
   readonly appVersion: string;
   /** Returns the phone's BCP 47 tags in order of preference. */
   readonly getLanguageTags: () => readonly string[];
+  /** Sets the theme of system controls, such as the keyboard and the time picker. */
+  readonly setNativeTheme: (theme: 'system' | 'light' | 'dark') => void;
   readonly clock: Clock;
   readonly lifecycle: AppLifecycle;
   readonly location: LocationProvider;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Devices } from '@/core/devices/devices';
-import type { PermissionState } from '@/core/devices/permission';
+import { canPrompt, type PermissionState } from '@/core/devices/permission';
 
 export type PermissionName = 'location' | 'notifications';
 
@@ -47,8 +47,7 @@ export function createPermissionStore(
     },
 
     async requestOrOpenSettings(name) {
-      const canPrompt = get()[name] === 'undetermined' || get()[name] === 'denied';
-      await (canPrompt ? get().request(name) : devices.links.openAppSettings());
+      await (canPrompt(get()[name]) ? get().request(name) : devices.links.openAppSettings());
     },
   }));
 }

@@ -72,7 +72,7 @@ export const settingsMessages = defineMessages({
     permissionStates: {
       granted: 'Acesso permitido',
       undetermined: 'Ainda não pedimos. Toque para permitir.',
-      denied: 'Acesso negado. Toque para permitir.',
+      denied: 'Sem permissão. Toque para permitir.',
       blocked: 'Acesso bloqueado. Toque para abrir os ajustes do celular.',
     },
     locationOff: 'Acesso permitido, mas a localização do celular está desligada.',

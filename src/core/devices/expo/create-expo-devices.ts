@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import type { Devices } from '@/core/devices/devices';
 import type { TimetableSource } from '@/core/devices/timetable-source';
@@ -22,6 +23,7 @@ export function createExpoDevices(timetableSource: TimetableSource): Devices {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
     clock,
     lifecycle: expoAppLifecycle,
     location: createExpoLocationProvider(),

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { AppLifecycle } from '@/core/devices/app-lifecycle';
 
@@ -16,6 +16,16 @@ export const expoAppLifecycle: AppLifecycle = {
       wasActive = !wasActive;
       listener(wasActive);
     });
+    return () => subscription.remove();
+  },
+  onFocus: (listener) => {
+    // Android's notification shade changes no state, and iOS has no `focus` event.
+    const subscription =
+      Platform.OS === 'android'
+        ? AppState.addEventListener('focus', listener)
+        : AppState.addEventListener('change', (state) => {
+            if (state === 'active') listener();
+          });
     return () => subscription.remove();
   },
 };

@@ -1,4 +1,4 @@
-import type { PermissionState } from '@/core/devices/permission';
+import { canPrompt, type PermissionState } from '@/core/devices/permission';
 import type { Profile } from '@/features/profile/domain/profile';
 
 const QUESTION_STEPS = ['bike', 'access', 'home', 'work'] as const;
@@ -16,9 +16,7 @@ export type OnboardingAnswers = Partial<
 export function listOnboardingSteps(
   permissions: Readonly<Record<PermissionStep, PermissionState>>,
 ): OnboardingStep[] {
-  const permissionSteps = PERMISSION_STEPS.filter(
-    (name) => permissions[name] === 'undetermined' || permissions[name] === 'denied',
-  );
+  const permissionSteps = PERMISSION_STEPS.filter((name) => canPrompt(permissions[name]));
   return ['welcome', ...QUESTION_STEPS, ...permissionSteps];
 }
 

@@ -36,6 +36,9 @@ const COLLAPSED_SHEET_HEIGHT = 104;
 /** The least that the opening snap point differs from the other two, on short screens. */
 const MIN_SNAP_DISTANCE = 72;
 
+/** A sideways drag beyond this belongs to a row of chips; a vertical one moves the sheet. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   stage: { flex: 1, overflow: 'hidden' },
@@ -140,6 +143,8 @@ export function MapSheetLayout({
           index={isScreenReaderEnabled ? SNAP_INDEXES.expanded : SNAP_INDEXES.opening}
           snapPoints={snapPoints}
           topInset={controlsBottom}
+          activeOffsetY={DRAG_THRESHOLDS}
+          failOffsetX={DRAG_THRESHOLDS}
           enableDynamicSizing={false}
           animateOnMount={false}
           animatedPosition={sheetPosition}

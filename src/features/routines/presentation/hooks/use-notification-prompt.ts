@@ -1,9 +1,10 @@
+import { canPrompt } from '@/core/devices/permission';
 import { usePermissions } from '@/core/permissions/use-permissions';
 
-/** Returns a function that shows the system's prompt if the rider has never answered it. */
+/** Returns a function that shows the system's prompt while the system still offers one. */
 export function useNotificationPrompt(): () => void {
   const permissions = usePermissions();
   return () => {
-    if (permissions.notifications === 'undetermined') void permissions.request('notifications');
+    if (canPrompt(permissions.notifications)) void permissions.request('notifications');
   };
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactElement } from 'react';
-import { Modal } from 'react-native';
 
+import { AppModal } from '@/core/components/app-modal';
 import { IconButton } from '@/core/components/icon-button';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
@@ -16,23 +16,18 @@ export interface PickerProps<Value> {
 }
 
 type PickerModalProps = Omit<ComponentProps<typeof DestinationFinder>, 'leading'> & {
+  readonly title: string;
   readonly onClose: () => void;
 };
 
 export function PickerModal({ onClose, ...finderProps }: PickerModalProps): ReactElement {
   const { close } = useMessages(commonMessages);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={finderProps.title}
-      onRequestClose={onClose}
-    >
+    <AppModal label={finderProps.title} onClose={onClose}>
       <DestinationFinder
         {...finderProps}
         leading={<IconButton icon={X} label={close} onPress={onClose} />}
       />
-    </Modal>
+    </AppModal>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
+  Keyboard,
   Platform,
   ScrollView,
   StyleSheet,
@@ -17,6 +18,7 @@ import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { SentenceView } from '@/core/components/sentence-view';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useOverlayStore } from '@/core/navigation/overlay-store';
 import { NotificationHint } from '@/core/notifications/notification-hint';
 import { usePermissions } from '@/core/permissions/use-permissions';
 import { WHITE } from '@/core/theme/colors';
@@ -56,6 +58,14 @@ function useAndroidBackAction(onBack: () => void): void {
   }, [onBack]);
 }
 
+function useCoverRoutes(): void {
+  const overlayStore = useOverlayStore();
+  useEffect(() => {
+    Keyboard.dismiss();
+    return overlayStore.getState().coverRoutes();
+  }, [overlayStore]);
+}
+
 function FullScreenAlert({ travel }: { readonly travel: ActiveTravel }): ReactElement {
   const { data, session, progress } = travel;
   const { dispatch } = useTravelService();
@@ -79,6 +89,7 @@ function FullScreenAlert({ travel }: { readonly travel: ActiveTravel }): ReactEl
   const color = getReadableTextColor(lineColor);
   const dismiss = (): void => void dispatch({ type: 'alert_dismissed' });
   useAndroidBackAction(dismiss);
+  useCoverRoutes();
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const padding = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg };

@@ -2,9 +2,9 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { Modal } from 'react-native';
 
 import { AppIcon } from '@/core/components/app-icon';
+import { AppModal } from '@/core/components/app-modal';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
@@ -104,19 +104,13 @@ export function StaffCardButton(props: StaffCardProps): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="slide"
-          aria-label={staffCard}
-          onRequestClose={close}
-        >
+        <AppModal label={staffCard} onClose={close}>
           <Page
             leading={<IconButton icon={X} label={commonMessages[language].close} onPress={close} />}
           >
             <StaffCard {...props} />
           </Page>
-        </Modal>
+        </AppModal>
       )}
     </>
   );
