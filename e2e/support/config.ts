@@ -29,7 +29,8 @@ export function createPreviewConfig({
 }: PreviewOptions = {}): PlaywrightTestConfig {
   const url = `http://localhost:${port}`;
   return {
-    timeout: 120_000,
+    // The first page load waits for Metro to build the bundle.
+    timeout: 300_000,
     expect: { timeout: 15_000 },
     fullyParallel: true,
     workers: 2,
@@ -44,7 +45,13 @@ export function createPreviewConfig({
       timezoneId: 'Asia/Tokyo',
       launchOptions: {
         executablePath: findChromium(),
-        args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+        // Software WebGL for the map only: it composites the page far more slowly than the CPU path.
+        args: [
+          '--use-angle=swiftshader',
+          '--enable-unsafe-swiftshader',
+          '--disable-gpu-compositing',
+          '--disable-gpu-rasterization',
+        ],
       },
     },
     webServer: {

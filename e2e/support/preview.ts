@@ -15,7 +15,6 @@ export interface PreviewSetup {
 }
 
 const LOCAL_URL_PATTERN = /^(data:|blob:|http:\/\/(localhost|127\.0\.0\.1)[:/])/;
-const FIRST_BUNDLE_TIMEOUT_MS = 110_000;
 
 /** Fails a test in which the page logs an error or requests anything outside loopback. */
 export const test = baseTest.extend({
@@ -48,8 +47,6 @@ export async function openPreview(page: Page, setup: PreviewSetup): Promise<void
     storage: JSON.stringify({ [PROFILE_KEY]: profile, ...setup.records }),
     ...setup.simulation,
   });
-  await page.goto(`${setup.href}${setup.href.includes('?') ? '&' : '?'}${query}`, {
-    timeout: FIRST_BUNDLE_TIMEOUT_MS,
-  });
+  await page.goto(`${setup.href}${setup.href.includes('?') ? '&' : '?'}${query}`);
   await page.getByRole('button').first().waitFor();
 }

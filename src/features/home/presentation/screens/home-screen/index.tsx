@@ -27,6 +27,9 @@ import { Shortcuts } from './_shortcuts';
 import { StationBlock } from './_station-block';
 import { StationPrompt } from './_station-prompt';
 
+/** With no train to show, a whole region gets more of the screen. */
+const REGION_MAP_HEIGHT_RATIO = 0.4;
+
 export function HomeScreen(): ReactElement {
   const data = useTransitData();
   const profile = useProfile();
@@ -45,13 +48,19 @@ export function HomeScreen(): ReactElement {
 
   // The next train must show without a scroll, so banners and invitations come after it.
   return (
-    <MapSheetLayout subject={subject} riderPosition={position} controls={<SearchControls />}>
+    <MapSheetLayout
+      subject={subject}
+      mapHeightRatio={subject.type === 'region' ? REGION_MAP_HEIGHT_RATIO : undefined}
+      riderPosition={position}
+      controls={<SearchControls />}
+    >
       <Column gap="md">
         <DueReminderBanner />
         {isTravelling ? <ActiveTripCard /> : <InterruptionCard station={firstEntry?.station} />}
         {hasCommute && !isTravelling && <CommuteCard onStartTravel={startTravel} />}
+        {firstEntry === undefined && <StationPrompt hasStation={false} />}
         <HomeWorkButtons />
-        {firstEntry ? <StationBlock entry={firstEntry} /> : <StationPrompt hasStation={false} />}
+        {firstEntry && <StationBlock entry={firstEntry} />}
         {hasAnnouncement ? <AnnouncementBanner lineIds={lineIds} /> : <RefreshBanner />}
         {otherEntries.map((entry) => (
           <StationBlock key={entry.station.id} entry={entry} />
