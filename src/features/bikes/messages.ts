@@ -53,7 +53,7 @@ export const bikeMessages = defineMessages({
       forbidden: 'Uma operação especial proíbe bicicletas hoje.',
       no_rule: 'Pergunte na estação antes de ir.',
       unconfirmed: 'A regra permite agora, mas os horários de hoje não foram publicados.',
-      expired: 'A regra permite agora, mas a grade de horários venceu.',
+      expired: 'A regra permite agora, mas os horários estão vencidos.',
     },
     exemption: 'Uma operação especial libera bicicletas o dia todo.',
     bikeShare: 'Bike compartilhada',

@@ -104,7 +104,7 @@ export const commuteCardMessages = defineMessages({
     unpublished: 'Horário não publicado',
     expired: 'Horários vencidos',
     resumes: (when) => `Próximo trem: ${when}`,
-    stationRemoved: 'Uma estação do seu trajeto saiu dos horários.',
+    stationRemoved: 'Uma estação do seu trajeto foi retirada dos horários.',
     nearby: 'você está perto',
     noTrain: 'sem trem agora',
   },

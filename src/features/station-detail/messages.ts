@@ -74,7 +74,7 @@ export const stationDetailMessages = defineMessages({
     unconfirmedHoliday: (name) =>
       `${name}: o horário do feriado não foi publicado. Estes são os horários normais.`,
     unconfirmedOperation:
-      'Foi anunciado horário especial, sem a tabela. Estes são os horários normais.',
+      'Foi anunciada uma operação especial, sem os horários. Estes são os habituais.',
     closedTitle: 'Não tem trem neste dia',
     resumes: (weekday, date, time) => `Volta ${weekday}, ${date}, às ${time}.`,
     showDay: (weekday) => `Ver ${weekday}`,

@@ -21,7 +21,7 @@ export const timetableMessages = defineMessages({
     atTime: (time) => `às ${time}`,
     following: (time) => `depois às ${time}`,
     lastTrain: 'último trem',
-    lastWasAt: (time) => `último foi ${time}`,
+    lastWasAt: (time) => `último às ${time}`,
     closedToday: 'hoje não tem',
     nextTrain: 'próximo trem',
     unpublished: 'horário não publicado',

@@ -282,6 +282,15 @@ describe('a one-off reminder', () => {
     expect(notification?.title).toBe('The 07:03 train is no longer in the timetable');
   });
 
+  test('does not describe a removed train as departed in Portuguese', () => {
+    const [notification] = buildPlan({
+      reminders,
+      data: changeTrips(data, () => []),
+      language: 'pt',
+    });
+    expect(notification?.title).toBe('Não há mais o trem das 07:03');
+  });
+
   test('leaves the plan after its train', () => {
     expect(buildPlan({ reminders }, '2027-01-12 07:04')).toEqual([]);
   });

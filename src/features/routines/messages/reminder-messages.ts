@@ -29,7 +29,7 @@ export const reminderMessages = defineMessages({
     seeAll: 'Ver todos',
     cancelled: 'Lembrete cancelado',
     moved: (time) => `Mudou: era às ${time}`,
-    removed: 'Saiu dos horários',
+    removed: 'Retirado dos horários',
     unconfirmed: 'Estimativa: o horário do dia não foi publicado',
     dismiss: 'Dispensar',
   },
