@@ -1,8 +1,8 @@
 import { createNewOperationFiles } from '@dev/data-server/published-files';
 import type { FakeDevices } from '@dev/fakes/create-fake-devices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { publishFiles } from '@tests/support/publish-files';
 import { flushTasks, renderApp } from '@tests/support/render-app';
-import { publishFiles } from '@tests/support/routines';
 import { type AppOptions, startServices } from '@tests/support/start-services';
 
 const OPERATION_TITLE = 'Sunday service (simulated)';

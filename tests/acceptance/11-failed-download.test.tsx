@@ -1,8 +1,8 @@
 import { createRetimedFiles, createValidFiles } from '@dev/data-server/published-files';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parseInstant } from '@tests/support/instants';
+import { publishFiles } from '@tests/support/publish-files';
 import { flushTasks, renderApp } from '@tests/support/render-app';
-import { publishFiles } from '@tests/support/routines';
 
 import { createError } from '@/core/errors/app-error';
 import { MINUTE_MS } from '@/core/time/time';

@@ -1,6 +1,3 @@
-import type { PublishedFiles } from '@dev/data-server/published-files';
-import type { FakeDevices } from '@dev/fakes/create-fake-devices';
-
 import { MONDAY_TO_FRIDAY } from '@/core/validation/weekly-trip';
 import {
   createDepartureReminder,
@@ -54,9 +51,4 @@ export function shiftTrains(data: TransitData, minutes: number): TransitData {
       departures: shiftTimes(departures),
     })),
   );
-}
-
-export function publishFiles({ timetableSource }: FakeDevices, files: PublishedFiles): void {
-  timetableSource.setResponse('timetable.json', files['timetable.json']);
-  timetableSource.setResponse('rules.json', files['rules.json']);
 }

@@ -4,7 +4,8 @@ import {
   createValidFiles,
 } from '@dev/data-server/published-files';
 import { parseInstant } from '@tests/support/instants';
-import { createReminder, createRoutine, publishFiles } from '@tests/support/routines';
+import { publishFiles } from '@tests/support/publish-files';
+import { createReminder, createRoutine } from '@tests/support/routines';
 import { type AppOptions, type StartedApp, startServices } from '@tests/support/start-services';
 
 import { createServices } from '@/bootstrap/create-services';

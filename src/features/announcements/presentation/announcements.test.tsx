@@ -1,8 +1,8 @@
 import { createValidFiles } from '@dev/data-server/published-files';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parseInstant } from '@tests/support/instants';
+import { publishFiles } from '@tests/support/publish-files';
 import { flushTasks, renderApp } from '@tests/support/render-app';
-import { publishFiles } from '@tests/support/routines';
 
 const TUESDAY = parseInstant('2027-01-12 07:00');
 const CLOSURE = { name: /Saturday, 16\/01: No trains in Sobral and Cariri/ };

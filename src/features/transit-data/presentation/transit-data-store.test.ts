@@ -6,7 +6,7 @@ import {
 import { createFakeFileStore, createFakeKeyValueStore } from '@dev/fakes/fake-storage';
 import { createFakeTimetableSource } from '@dev/fakes/fake-timetable-source';
 import { parseInstant } from '@tests/support/instants';
-import { publishFiles } from '@tests/support/routines';
+import { publishFiles } from '@tests/support/publish-files';
 
 import { loadBundledData } from '../data/bundled-data';
 import { createTransitDataStore } from './transit-data-store';

@@ -1,8 +1,9 @@
 import { createRetimedFiles } from '@dev/data-server/published-files';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parseInstant } from '@tests/support/instants';
+import { publishFiles } from '@tests/support/publish-files';
 import { flushTasks, renderApp } from '@tests/support/render-app';
-import { createReminder, createRoutine, publishFiles } from '@tests/support/routines';
+import { createReminder, createRoutine } from '@tests/support/routines';
 import type { AppOptions, StartedApp } from '@tests/support/start-services';
 
 import { getPlannerHref, getRoutineEditorHref, getStationHref } from '@/core/navigation/routes';
