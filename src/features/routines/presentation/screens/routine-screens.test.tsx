@@ -130,6 +130,16 @@ describe('the editor', () => {
     ).toBeOnTheScreen();
   });
 
+  // Android 13 reports `denied` before its first prompt.
+  test('prompts for notifications on saving when the permission is denied', async () => {
+    const { devices } = await renderWithRoutine(PREFILLED_HREF, {
+      notificationPermission: 'denied',
+    });
+    const requestPermission = jest.spyOn(devices.notifications, 'requestPermission');
+    await pressControl('Save');
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test('refuses an offset over 120 minutes', async () => {
     const { services } = await renderWithRoutine(PREFILLED_HREF, { records: {} });
     await fireEvent.changeText(screen.getByLabelText('Notify before (min)'), '121');
