@@ -75,6 +75,18 @@ describe('the commute card', () => {
     expect(screen.getByText('Last train for this trip at 22:22')).toBeOnTheScreen();
   });
 
+  test('opens the planner for a trip with three transfers', async () => {
+    await renderHome('2027-01-12 07:00', {
+      ...MORNING_COMMUTE,
+      fromId: 'caucaia',
+      toId: 'aeroporto',
+    });
+
+    await pressButton(/Caucaia to Aeroporto/);
+
+    expect(screen.getAllByText(/two parts/)[0]).toBeOnTheScreen();
+  });
+
   test('leads to the editor when a station has left the data', async () => {
     await renderHome('2027-01-12 06:50', { ...MORNING_COMMUTE, toId: 'removed' });
 

@@ -43,7 +43,7 @@ export function buildReminderNotification(
     kind: 'reminder',
     ...describeReminder(data, checked, language),
     channel: 'reminders',
-    target: { type: 'route', href: getTrainHref(data, reminder, departAt, train) },
+    target: { type: 'route', href: getTrainHref(reminder, departAt, train) },
     deliverAt,
     expiresAt: departAt + MINUTE_MS,
   };

@@ -3,7 +3,7 @@ import { commonMessages } from '@/core/i18n/common-messages';
 import { capitalizeText, formatDuration, formatList } from '@/core/i18n/format';
 import { formatWeekdayDate } from '@/core/i18n/format-day';
 import type { Language } from '@/core/i18n/messages';
-import { getRoutineEditorHref } from '@/core/navigation/routes';
+import { getItineraryHref, getRoutineEditorHref } from '@/core/navigation/routes';
 import {
   formatClockTime,
   getLocalDate,
@@ -23,7 +23,6 @@ import { notificationMessages } from '../messages/notification-messages';
 import { formatRoute } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import type { Routine } from './routine';
-import { getTripHref } from './train-href';
 import { findTripDay, type TripDay } from './trip-day';
 
 /** A routine's notification stays due until its train leaves, and at most this long after its time. */
@@ -112,7 +111,7 @@ function buildRoutineNotification(
   const href =
     tripDay.status === 'station_removed'
       ? getRoutineEditorHref({ id: routine.id })
-      : getTripHref(routine, departAt, first);
+      : getItineraryHref({ fromId: routine.fromId, toId: routine.toId, departAt });
   const trainLeftAt = first === undefined ? Infinity : getDepartureInstant(first) + MINUTE_MS;
   return {
     id: `routine/${routine.id}/${getLocalDate(departAt)}`,

@@ -56,7 +56,7 @@ function buildChangeAlert(data: TransitData, id: string, change: TrainChange): R
     id,
     channel: 'reminders',
     text: { en: describeChange(data, change, 'en'), pt: describeChange(data, change, 'pt') },
-    target: { type: 'route', href: getTrainHref(data, route, previous.departAt, current) },
+    target: { type: 'route', href: getTrainHref(route, previous.departAt, current) },
     expiresAt: lastDepartAt + (hasLaterChanges ? RECURRING_CHANGE_DURATION_MS : 0),
   };
 }

@@ -5,19 +5,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Row } from '@/core/components/stack';
 import { Touchable } from '@/core/components/touchable';
-import { commonMessages } from '@/core/i18n/common-messages';
-import { formatDuration, formatSpokenDuration, formatWeekday } from '@/core/i18n/format';
+import { formatDuration, formatSpokenDuration } from '@/core/i18n/format';
+import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { getPlannerHref } from '@/core/navigation/routes';
 import { spacing } from '@/core/theme/tokens';
-import {
-  countDaysBetween,
-  formatClockTime,
-  formatDayMonth,
-  formatInstantTime,
-  getLocalDate,
-  type LocalDate,
-} from '@/core/time/time';
+import { formatClockTime, formatInstantTime, getLocalDate, type LocalDate } from '@/core/time/time';
 import { useClockValue, useToday } from '@/core/time/use-now';
 import { getDepartureInstant, listRides } from '@/features/routing/domain/itinerary';
 import { formatCountdown } from '@/features/timetable/presentation/format-countdown';
@@ -69,12 +62,7 @@ function Summary({
 }
 
 function useDayText(date: LocalDate): string {
-  const { today, tomorrow } = useMessages(commonMessages);
-  const language = useLanguage();
-  const dayCount = countDaysBetween(useToday(), date);
-  if (dayCount === 0) return today.toLowerCase();
-  if (dayCount === 1) return tomorrow.toLowerCase();
-  return `${formatWeekday(date, language)}, ${formatDayMonth(date)}`;
+  return formatRelativeDate(date, useToday(), useLanguage());
 }
 
 export function UpcomingCommuteCard({
