@@ -48,23 +48,29 @@ test.each([
 });
 
 test('after the last train, a commute says when it left and when trains resume', () => {
-  const { reason, resumesAt } = getStatus(NIGHT_COMMUTE, '2027-01-12 22:30');
+  const { reason, resuming } = getStatus(NIGHT_COMMUTE, '2027-01-12 22:30');
 
-  expect(reason).toEqual({ type: 'after_last', lastDepartureAt: parseInstant('2027-01-12 22:22') });
-  expect(resumesAt).toBe(parseInstant('2027-01-13 05:37'));
+  expect(reason).toMatchObject({
+    type: 'after_last',
+    last: { serviceDate: '2027-01-12', departure: parseClockTime('22:22') },
+  });
+  expect(resuming).toMatchObject({ serviceDate: '2027-01-13', departure: parseClockTime('05:37') });
 });
 
 test("after midnight, an overnight window does not offer the morning's first train as its own", () => {
   expect(getStatus(NIGHT_COMMUTE, '2027-01-13 00:10')).toMatchObject({
-    reason: { type: 'after_last', lastDepartureAt: parseInstant('2027-01-12 22:22') },
-    resumesAt: parseInstant('2027-01-13 05:37'),
+    reason: {
+      type: 'after_last',
+      last: { serviceDate: '2027-01-12', departure: parseClockTime('22:22') },
+    },
+    resuming: { serviceDate: '2027-01-13', departure: parseClockTime('05:37') },
   });
 });
 
 test("on a Sunday, a commute resumes with Monday's first train", () => {
   expect(getStatus(DAILY_COMMUTE, '2027-01-17 07:00')).toMatchObject({
     reason: { type: 'closed' },
-    resumesAt: parseInstant('2027-01-18 05:33'),
+    resuming: { serviceDate: '2027-01-18', departure: parseClockTime('05:33') },
   });
 });
 

@@ -1,14 +1,10 @@
 import {
-  addLocalDays,
   getLocalDate,
   HOUR_MS,
   type Instant,
   type LocalDate,
   MINUTE_SECONDS,
-  toInstant,
 } from '@/core/time/time';
-import type { DayQuery } from '@/features/routing/domain/day-itineraries';
-import { findLastItinerary } from '@/features/routing/domain/find-itineraries';
 import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import {
   getDepartureInstant,
@@ -16,9 +12,13 @@ import {
   type Itinerary,
   listRides,
 } from '@/features/routing/domain/itinerary';
-import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
-import { getLineService, listServiceDates } from '@/features/timetable/domain/line-service';
-import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
+import {
+  explainNoTrain,
+  findLastTripItinerary,
+  findResumingItinerary,
+  type NoTrainReason,
+} from '@/features/routing/domain/no-train';
+import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import type { Commute } from './commute';
 import { type CommuteWindow, findCommuteWindow } from './commute-window';
@@ -52,17 +52,13 @@ export interface WalkingCommute {
   readonly minutes: number;
 }
 
-export type NoTrainReason =
-  | { readonly type: 'after_last'; readonly lastDepartureAt: Instant }
-  | { readonly type: 'closed' | 'unpublished' | 'expired' };
-
 export interface CommuteWithoutTrain {
   readonly status: 'no_train';
   readonly route: CommuteRoute;
   readonly date: LocalDate;
   readonly reason: NoTrainReason;
-  /** The first departure of the next day on which the trip is possible. */
-  readonly resumesAt?: Instant;
+  /** The first itinerary of the next day on which the trip is possible. */
+  readonly resuming?: Itinerary;
 }
 
 export type CommuteStatus =
@@ -73,41 +69,6 @@ export type CommuteStatus =
   | CommuteWithoutTrain;
 
 const LAST_TRAIN_WARNING_MS = HOUR_MS;
-
-function findLastDeparture(data: TransitData, query: DayQuery): Instant | undefined {
-  const last = findLastItinerary(data, { ...query, maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT });
-  return last && getDepartureInstant(last);
-}
-
-function findResumingDeparture(
-  data: TransitData,
-  route: CommuteRoute,
-  date: LocalDate,
-  now: Instant,
-): Instant | undefined {
-  for (const serviceDate of listServiceDates(addLocalDays(date, 1))) {
-    const departAt = Math.max(now, toInstant(serviceDate, 0));
-    const [first] = findTripItineraries(data, { ...route, departAt, count: 1 });
-    if (first !== undefined) return getDepartureInstant(first);
-  }
-  return undefined;
-}
-
-function explainNoTrain(
-  data: TransitData,
-  route: CommuteRoute,
-  serviceDate: LocalDate,
-): NoTrainReason {
-  const lastDepartureAt = findLastDeparture(data, { ...route, serviceDate });
-  if (lastDepartureAt !== undefined) return { type: 'after_last', lastDepartureAt };
-  const statuses = [route.fromId, route.toId]
-    .flatMap((stationId) => getStation(data, stationId).lineIds)
-    .map((lineId) => getLineService(data, lineId, serviceDate))
-    .filter(({ service }) => service === undefined)
-    .map(({ status }) => status);
-  if (statuses.includes('expired')) return { type: 'expired' };
-  return { type: statuses.includes('unconfirmed') ? 'unpublished' : 'closed' };
-}
 
 function getRouteStatus(
   data: TransitData,
@@ -123,13 +84,13 @@ function getRouteStatus(
   });
   // After midnight the next train may be the morning's first, which is of no use to this window.
   if (next === undefined || (next.serviceDate > date && getDepartureInstant(next) >= end)) {
-    const reason = explainNoTrain(data, route, date);
+    const reason = explainNoTrain(data, { ...route, serviceDate: date });
     return {
       status: 'no_train',
       route,
       date,
       reason,
-      resumesAt: findResumingDeparture(data, route, date, now),
+      resuming: findResumingItinerary(data, route, date, now),
     };
   }
   if (isWalkOnly(next)) {
@@ -137,7 +98,8 @@ function getRouteStatus(
   }
   if (now < start) return { status: 'upcoming', route, next };
 
-  const lastAt = findLastDeparture(data, { ...route, serviceDate: next.serviceDate });
+  const last = findLastTripItinerary(data, { ...route, serviceDate: next.serviceDate });
+  const lastAt = last && getDepartureInstant(last);
   const isLastNear =
     lastAt !== undefined && (following === undefined || lastAt - now <= LAST_TRAIN_WARNING_MS);
   return {

@@ -41,5 +41,6 @@ test('on a Sunday there is no train', () => {
   expect(getTripHome('papicu', '2027-01-17 10:00')).toEqual({
     status: 'no_train',
     fromId: 'papicu',
+    reason: { type: 'closed' },
   });
 });

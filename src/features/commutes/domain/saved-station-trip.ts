@@ -1,7 +1,8 @@
-import type { Instant } from '@/core/time/time';
+import { getLocalDate, type Instant } from '@/core/time/time';
 import type { Profile } from '@/features/profile/domain/profile';
 import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import type { Itinerary } from '@/features/routing/domain/itinerary';
+import { explainNoTrain, type NoTrainReason } from '@/features/routing/domain/no-train';
 import type { RiderStation } from '@/features/stations/domain/rider-station';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
@@ -9,7 +10,7 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 export type SavedStationTrip =
   | { readonly status: 'nearby' }
   | { readonly status: 'no_route' }
-  | { readonly status: 'no_train'; readonly fromId: string }
+  | { readonly status: 'no_train'; readonly fromId: string; readonly reason: NoTrainReason }
   | {
       readonly status: 'found';
       readonly itinerary: Itinerary;
@@ -48,13 +49,11 @@ export function getSavedStationTrip(
   const origin = nearest ?? findAssumedOrigin(data, query);
   if (origin?.region !== destination.region) return { status: 'no_route' };
 
-  const [itinerary] = findTripItineraries(data, {
-    fromId: origin.id,
-    toId: destination.id,
-    departAt: now,
-    count: 1,
-  });
-  return itinerary === undefined
-    ? { status: 'no_train', fromId: origin.id }
-    : { status: 'found', itinerary, isOriginAssumed: nearest === undefined };
+  const route = { fromId: origin.id, toId: destination.id };
+  const [itinerary] = findTripItineraries(data, { ...route, departAt: now, count: 1 });
+  if (itinerary === undefined) {
+    const reason = explainNoTrain(data, { ...route, serviceDate: getLocalDate(now) });
+    return { status: 'no_train', fromId: origin.id, reason };
+  }
+  return { status: 'found', itinerary, isOriginAssumed: nearest === undefined };
 }

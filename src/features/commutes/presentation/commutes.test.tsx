@@ -103,6 +103,16 @@ describe('the Home and Work buttons', () => {
     expect(screen.getByRole('button', { name: 'Work, arrives 07:37' })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['2027-01-17 10:00', 'no train now'],
+    ['2026-11-08 10:00', 'timetable not published'],
+    ['2028-01-04 08:00', 'timetable expired'],
+  ])('at %s say "%s"', async (dateTime, expectedText) => {
+    await renderHome(dateTime);
+
+    expect(screen.getByRole('button', { name: `Work, ${expectedText}` })).toBeOnTheScreen();
+  });
+
   test('ask for a station that is not set', async () => {
     const { services } = await renderApp('/');
 

@@ -17,6 +17,7 @@ import {
   type Itinerary,
   listRides,
 } from '@/features/routing/domain/itinerary';
+import type { NoTrainReason } from '@/features/routing/domain/no-train';
 import { getLine, getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
@@ -62,6 +63,34 @@ function describeTrains(
   return { title, body: sentences.join('\n') };
 }
 
+function describeNoTrain(
+  data: TransitData,
+  routine: Routine,
+  departAt: Instant,
+  reason: NoTrainReason,
+  language: Language,
+): NotificationText {
+  const messages = notificationMessages[language];
+  const route = formatRoute(data, routine, language);
+  const day = formatWeekdayDate(getLocalDate(departAt), language);
+
+  switch (reason.type) {
+    case 'after_last':
+      return {
+        title: messages.endedTitle(routine.departTime),
+        body: messages.ended(route, day, formatClockTime(reason.last.departure)),
+      };
+    case 'closed': {
+      const cause = reason.operation ? ` ${reason.operation.title[language]}.` : '';
+      return { title: messages.closedTitle, body: messages.closed(route, day) + cause };
+    }
+    case 'unpublished':
+      return { title: messages.unpublishedTitle, body: messages.unpublished(day) };
+    case 'expired':
+      return { title: messages.expiredTitle, body: messages.expired(day) };
+  }
+}
+
 function describeTripDay(
   data: TransitData,
   routine: Routine,
@@ -71,7 +100,6 @@ function describeTripDay(
 ): NotificationText {
   const messages = notificationMessages[language];
   const route = formatRoute(data, routine, language);
-  const day = formatWeekdayDate(getLocalDate(departAt), language);
 
   switch (tripDay.status) {
     case 'trains':
@@ -80,19 +108,8 @@ function describeTripDay(
       const minutes = (tripDay.walk.arrival - tripDay.walk.departure) / MINUTE_SECONDS;
       return { title: messages.walkTitle, body: messages.walk(route, formatDuration(minutes)) };
     }
-    case 'ended':
-      return {
-        title: messages.endedTitle(routine.departTime),
-        body: messages.ended(route, day, formatClockTime(tripDay.last.departure)),
-      };
-    case 'closed': {
-      const reason = tripDay.operation ? ` ${tripDay.operation.title[language]}.` : '';
-      return { title: messages.closedTitle, body: messages.closed(route, day) + reason };
-    }
-    case 'unpublished':
-      return { title: messages.unpublishedTitle, body: messages.unpublished(day) };
-    case 'expired':
-      return { title: messages.expiredTitle, body: messages.expired(day) };
+    case 'no_train':
+      return describeNoTrain(data, routine, departAt, tripDay.reason, language);
     case 'station_removed':
       return { title: messages.stationRemovedTitle, body: messages.stationRemoved };
   }

@@ -17,6 +17,7 @@ import {
   useSavedStation,
 } from '@/features/search/presentation/components/saved-station-button';
 import { useRiderStations } from '@/features/stations/presentation/use-rider-station';
+import { timetableMessages } from '@/features/timetable/messages';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
@@ -32,7 +33,11 @@ function formatTrip(
   const messages = commuteCardMessages[language];
   if (trip.status === 'no_route') return undefined;
   if (trip.status === 'nearby') return messages.nearby;
-  if (trip.status === 'no_train') return messages.noTrain;
+  if (trip.status === 'no_train') {
+    const { type } = trip.reason;
+    const isUnknown = type === 'unpublished' || type === 'expired';
+    return isUnknown ? timetableMessages[language][type] : messages.noTrain;
+  }
 
   const { itinerary, isOriginAssumed } = trip;
   const time = formatClockTime(itinerary.arrival);

@@ -103,15 +103,17 @@ interface NoTrainCardProps {
 }
 
 export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): ReactElement {
-  const { route, date, reason, resumesAt } = commute;
+  const { route, date, reason, resuming } = commute;
+  const resumesAt = resuming && getDepartureInstant(resuming);
   const messages = useMessages(commuteCardMessages);
   const language = useLanguage();
   const routeText = useRouteFormatter()(route);
   const dayText = useDayText(date);
   const heading = useClockValue((now) => {
     if (reason.type !== 'after_last') return messages[reason.type];
-    const formatText = reason.lastDepartureAt < now ? messages.lastLeft : messages.lastLeaves;
-    return formatText(formatInstantTime(reason.lastDepartureAt));
+    const lastDepartureAt = getDepartureInstant(reason.last);
+    const formatText = lastDepartureAt < now ? messages.lastLeft : messages.lastLeaves;
+    return formatText(formatInstantTime(lastDepartureAt));
   });
   const resumeText = useClockValue((now) =>
     resumesAt === undefined
