@@ -87,6 +87,18 @@ describe('the commute card', () => {
     expect(screen.getAllByText(/two parts/)[0]).toBeOnTheScreen();
   });
 
+  test("labels a holiday's first train as an estimate the night before", async () => {
+    await renderHome('2027-02-08 23:20', NIGHT_COMMUTE);
+
+    expect(screen.getByText(/^Next train: .*05:37 \(estimate\)$/)).toBeOnTheScreen();
+  });
+
+  test('gives no last train on an unannounced holiday', async () => {
+    await renderHome('2027-02-09 23:20', NIGHT_COMMUTE);
+
+    expect(screen.getByLabelText(/^today, Timetable not published, Papicu/)).toBeOnTheScreen();
+  });
+
   test('leads to the editor when a station has left the data', async () => {
     await renderHome('2027-01-12 06:50', { ...MORNING_COMMUTE, toId: 'removed' });
 

@@ -44,3 +44,10 @@ test.each([
     { status },
   ]);
 });
+
+test('after the usual last train of an unannounced holiday, the connection is unknown', () => {
+  const [integration] = listStationIntegrations(data, 'parangaba');
+  const trains = listConnectingTrains(data, integration, parseInstant('2027-04-21 23:59'));
+
+  expect(trains[0].status).toBe('unpublished');
+});

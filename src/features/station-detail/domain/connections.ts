@@ -1,5 +1,6 @@
-import { type Instant, MINUTE_MS } from '@/core/time/time';
+import { getLocalDate, type Instant, MINUTE_MS } from '@/core/time/time';
 import { type Departure, listRemainingDepartures } from '@/features/timetable/domain/departures';
+import { getLineService } from '@/features/timetable/domain/line-service';
 import {
   findNextDepartures,
   listStationDirections,
@@ -32,6 +33,10 @@ export function listConnectingTrains(
         ({ at }) => at >= readyAt,
       );
       if (departure !== undefined) return { direction, status: 'catchable', departure };
+      // Estimated times do not prove that the service has ended.
+      if (getLineService(data, toLine, getLocalDate(now)).status === 'unconfirmed') {
+        return { direction, status: 'unpublished' };
+      }
       const { status } = findNextDepartures(data, direction, now);
       // An upcoming train that cannot be caught is the day's last.
       return { direction, status: status === 'upcoming' ? 'ended' : status };

@@ -39,6 +39,12 @@ function formatUpcoming(
   };
 }
 
+/** An estimated last train does not prove that the service has ended, so its time is left out. */
+function formatLastDeparture(last: Departure, language: Language): string {
+  const { unpublished, lastWasAt } = timetableMessages[language];
+  return last.isEstimate ? unpublished : lastWasAt(formatInstantTime(last.at));
+}
+
 function formatWithoutEstimate(
   departures: NextDepartures,
   now: Instant,
@@ -54,7 +60,7 @@ function formatWithoutEstimate(
   const { resuming } = departures;
   const reason =
     departures.status === 'ended'
-      ? messages.lastWasAt(formatInstantTime(departures.last.at))
+      ? formatLastDeparture(departures.last, language)
       : messages.closedToday;
   const spokenResuming = resuming
     ? [`${messages.nextTrain} ${formatCountdown(resuming.at, now, language).spoken}`]

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Row } from '@/core/components/stack';
 import { Touchable } from '@/core/components/touchable';
+import { commonMessages } from '@/core/i18n/common-messages';
 import { formatDuration, formatSpokenDuration } from '@/core/i18n/format';
 import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
@@ -106,6 +107,7 @@ export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): Re
   const { route, date, reason, resuming } = commute;
   const resumesAt = resuming && getDepartureInstant(resuming);
   const messages = useMessages(commuteCardMessages);
+  const { estimate } = useMessages(commonMessages);
   const language = useLanguage();
   const routeText = useRouteFormatter()(route);
   const dayText = useDayText(date);
@@ -115,11 +117,11 @@ export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): Re
     const formatText = lastDepartureAt < now ? messages.lastLeft : messages.lastLeaves;
     return formatText(formatInstantTime(lastDepartureAt));
   });
-  const resumeText = useClockValue((now) =>
-    resumesAt === undefined
-      ? undefined
-      : messages.resumes(formatCountdown(resumesAt, now, language).spoken),
-  );
+  const resumeText = useClockValue((now) => {
+    if (resuming === undefined) return undefined;
+    const { spoken } = formatCountdown(getDepartureInstant(resuming), now, language);
+    return messages.resumes(resuming.isEstimate ? `${spoken} (${estimate})` : spoken);
+  });
   const notes = resumeText === undefined ? [] : [resumeText];
   return (
     <CommuteCardFrame toId={route.toId} dayText={dayText} onReverse={onReverse}>
