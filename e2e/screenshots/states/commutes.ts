@@ -48,6 +48,8 @@ export const states: readonly ScreenState[] = [
   createCardState('closed-line', '2027-01-16T07:00', AIRPORT_COMMUTE),
   createCardState('holiday-eve', '2027-02-08T23:20', NIGHT_COMMUTE),
   createCardState('holiday-night', '2027-02-09T23:20', NIGHT_COMMUTE),
+  createCardState('early-closing', '2026-12-24T21:10', NIGHT_COMMUTE),
+  createCardState('early-closing-upcoming', '2026-12-24T12:00', NIGHT_COMMUTE),
   createCardState('expired', '2028-01-04T08:00', MORNING_COMMUTE),
   createCardState('unpublished', '2026-11-08T08:00', AIRPORT_COMMUTE),
   createCardState('removed-station', '2027-01-12T06:50', OUTDATED_COMMUTE),

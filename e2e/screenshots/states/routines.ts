@@ -61,6 +61,12 @@ export const states: readonly ScreenState[] = [
     },
   },
   {
+    name: 'routines-due-early-closing',
+    href: '/',
+    simulation: { notifications: 'denied', now: '2026-12-24T20:50' },
+    records: { 'routine/work': createRoutine({ departTime: '21:00' }) },
+  },
+  {
     name: 'routines-due',
     href: '/',
     simulation: { notifications: 'denied', now: '2027-01-12T06:50' },

@@ -99,6 +99,18 @@ describe('the commute card', () => {
     expect(screen.getByLabelText(/^today, Timetable not published, Papicu/)).toBeOnTheScreen();
   });
 
+  test.each(['12:00', '23:20'])('names the early closing of Christmas Eve at %s', async (time) => {
+    await renderHome(`2026-12-24 ${time}`, NIGHT_COMMUTE);
+
+    expect(screen.getByLabelText(/Papicu to Maracanaú.*Lines close early/)).toBeOnTheScreen();
+  });
+
+  test('warns of the early closing before the estimate inside the window', async () => {
+    await renderHome('2026-12-24 21:10', NIGHT_COMMUTE);
+
+    expect(screen.getByText(/Lines close early on Christmas Eve.*Estimate/s)).toBeOnTheScreen();
+  });
+
   test('leads to the editor when a station has left the data', async () => {
     await renderHome('2027-01-12 06:50', { ...MORNING_COMMUTE, toId: 'removed' });
 

@@ -1,5 +1,6 @@
 import { commonMessages } from '@/core/i18n/common-messages';
 import type { Language } from '@/core/i18n/messages';
+import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
@@ -26,6 +27,15 @@ export function formatSpokenRoute(
   language: Language,
 ): string {
   return toSpokenText(formatRoute(data, route, language), language);
+}
+
+/** Puts the title of `operation` first, because the system cuts a long `body`. */
+export function prependOperationTitle(
+  body: string,
+  operation: SpecialOperation | undefined,
+  language: Language,
+): string {
+  return operation === undefined ? body : `${operation.title[language]}.\n${body}`;
 }
 
 export function toSpokenText(text: string, language: Language): string {

@@ -107,6 +107,15 @@ describe("a routine's notification", () => {
     });
   });
 
+  test.each(['21:00', '23:50'])(
+    'at %s starts with the early closing of Christmas Eve',
+    (departTime) => {
+      expect(getFirstNotification({ departTime }, '2026-12-24 05:00')?.body).toMatch(
+        /^Lines close early on Christmas Eve\.\n/,
+      );
+    },
+  );
+
   test('gives no time on a Sunday whose special timetable is not published', () => {
     expect(getFirstNotification({}, '2026-11-08 05:00')?.title).toBe(
       'Timetable not published · Work',
@@ -262,6 +271,17 @@ describe('a one-off reminder', () => {
     });
     expect(notification?.body).toBe('Maracanaú → José de Alencar. Arrives at 07:37.');
   });
+
+  test.each([undefined, 'benfica'])(
+    'starts with the early closing of Christmas Eve (toId: %s)',
+    (toId) => {
+      const [notification] = buildPlan(
+        { reminders: [createReminder('2026-12-24 21:00', toId)] },
+        '2026-12-24 05:00',
+      );
+      expect(notification?.body).toMatch(/^Lines close early on Christmas Eve\.\n/);
+    },
+  );
 
   test('moves earlier with its train', () => {
     expect(buildPlan({ reminders, data: shiftTrains(data, -4) })).toMatchObject([

@@ -5,7 +5,7 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
 import type { CheckedReminder } from './departure-reminder';
-import { formatRoute } from './format';
+import { formatRoute, prependOperationTitle } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import { getTrainHref } from './train-href';
 
@@ -29,7 +29,10 @@ function describeReminder(
     sentences.push(messages.arrival(formatInstantTime(train.arriveAt)));
   if (time !== chosenTime) sentences.push(messages.reminderMoved(chosenTime));
   const title = train.isEstimate ? messages.estimatedTrainAt(time) : messages.trainAt(time);
-  return { title: capitalizeText(title), body: sentences.join(' ') };
+  return {
+    title: capitalizeText(title),
+    body: prependOperationTitle(sentences.join(' '), train.operation, language),
+  };
 }
 
 export function buildReminderNotification(

@@ -17,11 +17,12 @@ import {
   type Itinerary,
   listRides,
 } from '@/features/routing/domain/itinerary';
+import { findItineraryOperation } from '@/features/routing/domain/itinerary-operation';
 import type { NoTrainReason } from '@/features/routing/domain/no-train';
 import { getLine, getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { notificationMessages } from '../messages/notification-messages';
-import { formatRoute } from './format';
+import { formatRoute, prependOperationTitle } from './format';
 import type { NotificationText, PlannedNotification } from './planned-notification';
 import type { Routine } from './routine';
 import { findTripDay, type TripDay } from './trip-day';
@@ -60,7 +61,8 @@ function describeTrains(
     later.length > 0 ? messages.laterTrains(formatList(laterTimes, language)) : messages.lastTrain,
   );
   const title = first.isEstimate ? messages.estimatedTrainAt(time) : messages.trainAt(time);
-  return { title, body: sentences.join('\n') };
+  const operation = findItineraryOperation(data, first);
+  return { title, body: prependOperationTitle(sentences.join('\n'), operation, language) };
 }
 
 function describeNoTrain(
@@ -80,12 +82,16 @@ function describeNoTrain(
         title: messages.endedTitle(routine.departTime),
         body: messages.ended(route, day, formatClockTime(reason.last.departure)),
       };
-    case 'closed': {
-      const cause = reason.operation ? ` ${reason.operation.title[language]}.` : '';
-      return { title: messages.closedTitle, body: messages.closed(route, day) + cause };
-    }
+    case 'closed':
+      return {
+        title: messages.closedTitle,
+        body: prependOperationTitle(messages.closed(route, day), reason.operation, language),
+      };
     case 'unpublished':
-      return { title: messages.unpublishedTitle, body: messages.unpublished(day) };
+      return {
+        title: messages.unpublishedTitle,
+        body: prependOperationTitle(messages.unpublished(day), reason.operation, language),
+      };
     case 'expired':
       return { title: messages.expiredTitle, body: messages.expired(day) };
   }

@@ -6,7 +6,10 @@ import {
   getDepartureInstant,
   isWalkOnly,
 } from '@/features/routing/domain/itinerary';
+import { findItineraryOperation } from '@/features/routing/domain/itinerary-operation';
 import { listRemainingDepartures } from '@/features/timetable/domain/departures';
+import { findUnconfirmedOperation } from '@/features/timetable/domain/line-service';
+import type { SpecialOperation } from '@/features/transit-data/domain/rules';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
 /** A trip between two stations or, without `toId`, the departures of one line to one terminus. */
@@ -23,6 +26,8 @@ export interface Train {
   /** Absent for a route without `toId`. */
   readonly arriveAt?: Instant;
   readonly isEstimate: boolean;
+  /** The operation, such as an early closing, that makes the train an estimate. */
+  readonly operation?: SpecialOperation;
 }
 
 /** A train further than this from the expected time counts as another train. */
@@ -44,7 +49,8 @@ function* listTripTrains(data: TransitData, route: RouteQuery, startAt: Instant)
   while (itinerary !== undefined && !isWalkOnly(itinerary)) {
     const departAt = floorToMinute(getDepartureInstant(itinerary));
     const arriveAt = floorToMinute(getArrivalInstant(itinerary));
-    yield { departAt, arriveAt, isEstimate: itinerary.isEstimate };
+    const operation = findItineraryOperation(data, itinerary);
+    yield { departAt, arriveAt, isEstimate: itinerary.isEstimate, operation };
     [itinerary] = findTripItineraries(data, { ...route, departAt: departAt + MINUTE_MS, count: 1 });
   }
 }
@@ -62,8 +68,10 @@ export function* listTrains(
     return;
   }
   const departures = listRemainingDepartures(data, { stationId: fromId, lineId }, startAt);
-  for (const { terminusId, at, isEstimate } of departures) {
-    if (terminusId === route.terminusId) yield { departAt: floorToMinute(at), isEstimate };
+  for (const departure of departures) {
+    if (departure.terminusId !== route.terminusId) continue;
+    const operation = findUnconfirmedOperation(data, [departure.lineId], departure.serviceDate);
+    yield { departAt: floorToMinute(departure.at), isEstimate: departure.isEstimate, operation };
   }
 }
 

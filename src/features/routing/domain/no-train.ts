@@ -7,6 +7,7 @@ import type { DayQuery, RouteQuery } from './day-itineraries';
 import { findLastItinerary } from './find-itineraries';
 import { findTripItineraries } from './find-trip-itineraries';
 import type { Itinerary } from './itinerary';
+import { findItineraryOperation } from './itinerary-operation';
 import { MAX_TWO_PART_TRANSFER_COUNT } from './two-part-trip';
 
 /** `after_last` and `closed` mean that there is no train; the other types, that it is unknown. */
@@ -48,7 +49,9 @@ export function explainNoTrain(data: TransitData, query: DayQuery): NoTrainReaso
   const last = findLastTripItinerary(data, query);
   if (last === undefined) return explainEmptyDay(data, query);
   // An estimated last train does not prove that the service has ended.
-  return last.isEstimate ? { type: 'unpublished' } : { type: 'after_last', last };
+  return last.isEstimate
+    ? { type: 'unpublished', operation: findItineraryOperation(data, last) }
+    : { type: 'after_last', last };
 }
 
 /** Returns the first itinerary from `now` on of the first service day after `date` that has one. */

@@ -108,6 +108,18 @@ export function getLineService(data: TransitData, lineId: string, date: LocalDat
   );
 }
 
+/** Returns the operation that leaves the timetable of one of `lineIds` unconfirmed on `date`. */
+export function findUnconfirmedOperation(
+  data: TransitData,
+  lineIds: readonly string[],
+  date: LocalDate,
+): SpecialOperation | undefined {
+  return lineIds
+    .map((lineId) => getLineService(data, lineId, date))
+    .find(({ status, operation }) => status === 'unconfirmed' && operation !== undefined)
+    ?.operation;
+}
+
 /** Yields `firstDate` and the following dates on which to look for the next train. */
 export function* listServiceDates(firstDate: LocalDate): Generator<LocalDate> {
   for (let dayOffset = 0; dayOffset < LOOKAHEAD_DAY_COUNT; dayOffset++) {

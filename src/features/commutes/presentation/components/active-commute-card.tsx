@@ -19,6 +19,7 @@ import {
   type Itinerary,
   listRides,
 } from '@/features/routing/domain/itinerary';
+import { findItineraryOperation } from '@/features/routing/domain/itinerary-operation';
 import { Countdown } from '@/features/timetable/presentation/components/countdown';
 import { formatCountdown } from '@/features/timetable/presentation/format-countdown';
 import { getLine } from '@/features/transit-data/domain/transit-data';
@@ -83,7 +84,9 @@ export function ActiveCommuteCard({
   const messages = useMessages(commuteCardMessages);
   const isLargeText = useIsLargeText();
   const routeText = useRouteFormatter()(route);
-  const rideText = formatRides(data, next, useLanguage());
+  const language = useLanguage();
+  const rideText = formatRides(data, next, language);
+  const operationTitle = findItineraryOperation(data, next)?.title[language];
   const warningText = useWarningText(commute);
   const lineColor = getLine(data, getItem(listRides(next), 0).lineId).color;
   const color = getReadableTextColor(lineColor);
@@ -116,7 +119,9 @@ export function ActiveCommuteCard({
           {rideText}
         </AppText>
       </ItineraryButton>
-      {warningText !== undefined && <Banner text={warningText} />}
+      {warningText !== undefined && (
+        <Banner title={operationTitle && `${operationTitle}.`} text={warningText} />
+      )}
       <Button
         title={messages.startTravel}
         icon={BellRing}

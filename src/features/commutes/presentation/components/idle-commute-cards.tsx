@@ -14,6 +14,7 @@ import { spacing } from '@/core/theme/tokens';
 import { formatClockTime, formatInstantTime, getLocalDate, type LocalDate } from '@/core/time/time';
 import { useClockValue, useToday } from '@/core/time/use-now';
 import { getDepartureInstant, listRides } from '@/features/routing/domain/itinerary';
+import { findItineraryOperation } from '@/features/routing/domain/itinerary-operation';
 import { formatCountdown } from '@/features/timetable/presentation/format-countdown';
 import { LineBadges } from '@/features/transit-data/presentation/components/line-badge';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
@@ -73,11 +74,16 @@ export function UpcomingCommuteCard({
 }): ReactElement {
   const messages = useMessages(commuteCardMessages);
   const routeText = useRouteFormatter()(route);
-  const rideText = formatRides(useTransitData(), next, useLanguage());
+  const data = useTransitData();
+  const language = useLanguage();
+  const rideText = formatRides(data, next, language);
   const dayText = useDayText(getLocalDate(getDepartureInstant(next)));
   const departureTime = formatClockTime(next.departure);
   const arrivalTime = formatClockTime(next.arrival);
-  const notes = next.isEstimate ? [messages.unconfirmed] : [];
+  const notes = [
+    findItineraryOperation(data, next)?.title[language],
+    next.isEstimate ? messages.unconfirmed : undefined,
+  ].filter((note) => note !== undefined);
   return (
     <CommuteCardFrame toId={route.toId} dayText={dayText}>
       <Summary
@@ -122,7 +128,8 @@ export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): Re
     const { spoken } = formatCountdown(getDepartureInstant(resuming), now, language);
     return messages.resumes(resuming.isEstimate ? `${spoken} (${estimate})` : spoken);
   });
-  const notes = resumeText === undefined ? [] : [resumeText];
+  const operation = 'operation' in reason ? reason.operation : undefined;
+  const notes = [operation?.title[language], resumeText].filter((note) => note !== undefined);
   return (
     <CommuteCardFrame toId={route.toId} dayText={dayText} onReverse={onReverse}>
       <Summary

@@ -45,6 +45,9 @@ export function ReminderList({ reminders }: ReminderListProps): ReactElement | n
     if (train === undefined) return messages.removed;
     if (train.departAt !== reminder.departAt)
       return messages.moved(formatInstantTime(reminder.departAt));
+    if (train.operation !== undefined) {
+      return `${train.operation.title[language]}. ${messages.unconfirmed}`;
+    }
     return train.isEstimate ? messages.unconfirmed : undefined;
   }
 
