@@ -11,8 +11,8 @@ const NEAR_MARACANAU = { lat: -3.877935, lon: -38.623756 };
 const RETRY_BUTTON = { name: /The timetable update failed.*Try again/ };
 
 /** Refreshes at 06:50 with success, and at 06:55 against a server that answers 500. */
-async function renderAfterFailedRefresh() {
-  const now = parseInstant('2027-01-12 06:50');
+async function renderAfterFailedRefresh(date = '2027-01-12') {
+  const now = parseInstant(`${date} 06:50`);
   const { devices, services } = await renderApp('/', { now, position: NEAR_MARACANAU });
   publishFiles(devices, createValidFiles());
   await act(services.synchronize);
@@ -34,6 +34,16 @@ test('Home says that the update failed and why, and offers a retry', async () =>
   await renderAfterFailedRefresh();
 
   expect(screen.getByRole('button', RETRY_BUTTON)).toHaveTextContent(/server is not responding/);
+});
+
+test('the warning about an old source remains, with a retry', async () => {
+  await renderAfterFailedRefresh('2027-03-16');
+
+  expect(
+    screen.getByRole('button', {
+      name: /^Times may have changed.*read from the operator.*Try again/,
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('a successful retry applies the new timetable and removes the banner', async () => {

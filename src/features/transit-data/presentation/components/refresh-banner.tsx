@@ -22,26 +22,39 @@ export function RefreshBanner(): ReactElement | null {
   const refreshError = useTransitDataState((state) => state.refreshError);
   const refresh = useTransitDataState((state) => state.refresh);
 
+  const sourceOldText =
+    isSourceOld && sourceCheckedAt !== undefined
+      ? messages.sourceOldText(formatFullDate(sourceCheckedAt))
+      : undefined;
   if (status === 'fresh') {
-    if (!isSourceOld || sourceCheckedAt === undefined) return null;
-    const text = messages.sourceOldText(formatFullDate(sourceCheckedAt));
-    return <Banner icon={CalendarClock} title={messages.sourceOldTitle} text={text} />;
+    if (sourceOldText === undefined) return null;
+    return <Banner icon={CalendarClock} title={messages.sourceOldTitle} text={sourceOldText} />;
   }
 
   const ageText =
     fetchedAt === undefined
       ? messages.bundledText
       : messages.lastCheckedText(formatFetchedAt(fetchedAt));
+  const refreshText = refreshError === undefined ? ageText : errorTexts[refreshError.messageKey];
   const idleActionTitle = status === 'failed' ? retry : messages.refresh;
+  const actionProps = {
+    actionTitle: isRefreshing ? messages.refreshing : idleActionTitle,
+    onPress: () => void refresh({ isManual: true }),
+  };
+  if (sourceOldText !== undefined) {
+    const text = `${sourceOldText} ${refreshText}`;
+    return (
+      <Banner icon={CalendarClock} title={messages.sourceOldTitle} text={text} {...actionProps} />
+    );
+  }
   return (
     <Banner
       icon={CloudOff}
       // A failed refresh of recent data is routine in a tunnel, so it is no warning.
       variant={isStale ? 'warning' : 'neutral'}
       title={isStale ? messages.staleTitle : messages.failedTitle}
-      text={refreshError === undefined ? ageText : errorTexts[refreshError.messageKey]}
-      actionTitle={isRefreshing ? messages.refreshing : idleActionTitle}
-      onPress={() => void refresh({ isManual: true })}
+      text={refreshText}
+      {...actionProps}
     />
   );
 }
