@@ -25,6 +25,7 @@ function createState(
 
 export const states: readonly ScreenState[] = [
   createState('interchange', 'parangaba', WEEKDAY),
+  createState('waived-transfer', 'parangaba', '2026-11-15T10:00', 'connections'),
   createState('long-name', 'juscelino-kubitschek', WEEKDAY),
   createState('shared-name', 'padre-cicero-crato', WEEKDAY),
   createState('sunday', 'sumare', '2027-01-17T10:00'),

@@ -16,6 +16,7 @@ export const fareMessages = defineMessages({
     maxChange: (amount: string) => `Change for up to ${amount}.`,
     noFare: 'No published fare',
     waivedToday: 'Free today: special operation',
+    transferWaivedToday: 'Free today',
     transfers: 'Transfers',
     spokenTransfer: (fromLine: string, toLine: string, stations: string, price: string) =>
       `From ${fromLine} to ${toLine}, ${stations}: ${price}`,
@@ -54,6 +55,7 @@ export const fareMessages = defineMessages({
     maxChange: (amount) => `Troco para até ${amount}.`,
     noFare: 'Sem tarifa publicada',
     waivedToday: 'Hoje é grátis: operação especial',
+    transferWaivedToday: 'Grátis hoje',
     transfers: 'Integrações',
     spokenTransfer: (fromLine, toLine, stations, price) =>
       `De ${fromLine} para ${toLine}, ${stations}: ${price}`,

@@ -34,6 +34,7 @@ export const stationDetailMessages = defineMessages({
     connections: 'Connections',
     transfer: (fromLine: string, toLine: string) => `From ${fromLine} to ${toLine}`,
     freeTransfer: 'Free',
+    waivedTransfer: 'Free today',
     paidTransfer: (price: string) => `Paid · ${price}`,
     transferTime: (duration: string) => `Allow ${duration} to change (estimate)`,
     transferWalk: (duration: string, stationName: string) =>
@@ -88,6 +89,7 @@ export const stationDetailMessages = defineMessages({
     connections: 'Integrações',
     transfer: (fromLine, toLine) => `De ${fromLine} para ${toLine}`,
     freeTransfer: 'Gratuita',
+    waivedTransfer: 'Gratuita hoje',
     paidTransfer: (price) => `Paga · ${price}`,
     transferTime: (duration) => `Conte ${duration} para a troca (estimativa)`,
     transferWalk: (duration, stationName) => `${duration} a pé até ${stationName} (estimativa)`,

@@ -1,4 +1,4 @@
-import { listLineOperations } from '@/features/timetable/domain/line-service';
+import { isFareWaived } from '@/features/transit-data/domain/fare-waiver';
 import type { Fare } from '@/features/transit-data/domain/rules';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
@@ -31,11 +31,7 @@ export function getItineraryFare(data: TransitData, itinerary: Itinerary): Itine
     const transfer = transfers.find(({ nextRide }) => nextRide === ride);
     const cents =
       transfer === undefined ? fare?.fullCents : (transfer.integration?.priceCents ?? 0);
-    const isWaived =
-      cents !== 0 &&
-      listLineOperations(data, lineId, itinerary.serviceDate).some(
-        (operation) => operation.isFareWaived,
-      );
+    const isWaived = cents !== 0 && isFareWaived(data, lineId, itinerary.serviceDate);
     return { lineId, cents: isWaived ? 0 : cents, isWaived, fare };
   });
   const totalCents = charges.some(({ cents }) => cents === undefined)

@@ -29,6 +29,11 @@ test('a special operation waives the fare on its day', async () => {
   expect(screen.getByLabelText(/^Linha Sul: R\$ 3,60.*Free today/)).toBeOnTheScreen();
 });
 
+test('a special operation waives a paid transfer on its day', async () => {
+  await renderApp('/fares', { now: parseInstant('2026-11-15 10:00') });
+  expect(screen.getByLabelText('From Nordeste to Sul, at Parangaba: Free today')).toBeOnTheScreen();
+});
+
 test('a benefit leads to the desks of its card', async () => {
   await renderApp('/fares', { now: parseInstant('2027-01-12 12:30') });
   await fireEvent.press(screen.getByRole('radio', { name: 'Half and free fare' }));

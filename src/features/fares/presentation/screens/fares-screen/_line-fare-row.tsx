@@ -12,6 +12,7 @@ import { spacing } from '@/core/theme/tokens';
 import { useToday } from '@/core/time/use-now';
 import { fareMessages } from '@/features/fares/messages';
 import { formatPaymentMethods } from '@/features/fares/presentation/format-payment-methods';
+import { isFareWaived } from '@/features/transit-data/domain/fare-waiver';
 import type { Fare } from '@/features/transit-data/domain/rules';
 import type { Line } from '@/features/transit-data/domain/timetable';
 import { LineBadge } from '@/features/transit-data/presentation/components/line-badge';
@@ -42,10 +43,7 @@ export function LineFareRow({ line, fare }: LineFareRowProps): ReactElement {
   const change =
     fare?.maxChangeCents === undefined ? '' : messages.maxChange(formatMoney(fare.maxChangeCents));
   const notes = `${change} ${fare?.note?.[language] ?? ''}`.trim();
-  const isWaived = data.rules.specialOperations.some(
-    ({ date, isFareWaived, lineIds }) =>
-      isPaid && isFareWaived && date === today && lineIds.includes(line.id),
-  );
+  const isWaived = isPaid && isFareWaived(data, line.id, today);
   const waiverText = isWaived ? messages.waivedToday : '';
   const sentence = [price, halfPrice, waiverText, payment, notes].filter((part) => part !== '');
 

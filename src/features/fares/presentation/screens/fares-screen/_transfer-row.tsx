@@ -10,8 +10,10 @@ import { Row } from '@/core/components/stack';
 import { formatMoney } from '@/core/i18n/format';
 import { useMessages } from '@/core/i18n/use-messages';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useToday } from '@/core/time/use-now';
 import type { TransferPrice } from '@/features/fares/domain/transfer-prices';
 import { fareMessages } from '@/features/fares/messages';
+import { isFareWaived } from '@/features/transit-data/domain/fare-waiver';
 import { getLine, getStation } from '@/features/transit-data/domain/transit-data';
 import { LineBadge } from '@/features/transit-data/presentation/components/line-badge';
 import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
@@ -23,6 +25,7 @@ const styles = StyleSheet.create({
 
 export function TransferRow({ transfer }: { readonly transfer: TransferPrice }): ReactElement {
   const data = useTransitData();
+  const today = useToday();
   const messages = useMessages(fareMessages);
   const { fromLine, toLine, stationId, toStationId, isTwoWay } = transfer;
   const stationName = getStation(data, stationId).name;
@@ -30,7 +33,10 @@ export function TransferRow({ transfer }: { readonly transfer: TransferPrice }):
     stationId === toStationId
       ? messages.atStation(stationName)
       : messages.walkBetween(stationName, getStation(data, toStationId).name);
-  const price = transfer.paid ? formatMoney(transfer.priceCents) : messages.free;
+  const boardedLineIds = isTwoWay ? [fromLine, toLine] : [toLine];
+  const isWaived = boardedLineIds.every((lineId) => isFareWaived(data, lineId, today));
+  const paidText = isWaived ? messages.transferWaivedToday : formatMoney(transfer.priceCents);
+  const price = transfer.paid ? paidText : messages.free;
   const formatLabel = isTwoWay ? messages.spokenTwoWayTransfer : messages.spokenTransfer;
   const label = formatLabel(
     getLine(data, fromLine).shortName,
@@ -46,7 +52,7 @@ export function TransferRow({ transfer }: { readonly transfer: TransferPrice }):
           <AppIcon icon={isTwoWay ? ArrowLeftRight : ArrowRight} size={sizes.iconSmall} />
           <LineBadge lineId={toLine} />
         </Row>
-        <AppText variant="label" tone={transfer.paid ? 'text' : 'success'}>
+        <AppText variant="label" tone={transfer.paid && !isWaived ? 'text' : 'success'}>
           {price}
         </AppText>
       </Row>

@@ -13,8 +13,9 @@ import { formatDuration, formatMoney, formatSpokenDuration } from '@/core/i18n/f
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { sizes } from '@/core/theme/tokens';
 import { formatInstantTime } from '@/core/time/time';
-import { useNow } from '@/core/time/use-now';
+import { useNow, useToday } from '@/core/time/use-now';
 import { timetableMessages } from '@/features/timetable/messages';
+import { isFareWaived } from '@/features/transit-data/domain/fare-waiver';
 import type { Integration } from '@/features/transit-data/domain/timetable';
 import { getLine, getStation } from '@/features/transit-data/domain/transit-data';
 import { LineBadge } from '@/features/transit-data/presentation/components/line-badge';
@@ -76,7 +77,11 @@ function TransferSummary({ integration }: IntegrationProps): ReactElement {
   const messages = useMessages(stationDetailMessages);
   const { fromLine, toLine, stationId, toStationId, paid, priceCents, minTransferMin } =
     integration;
-  const price = paid ? messages.paidTransfer(formatMoney(priceCents)) : messages.freeTransfer;
+  const isWaived = isFareWaived(data, toLine, useToday());
+  const paidText = isWaived
+    ? messages.waivedTransfer
+    : messages.paidTransfer(formatMoney(priceCents));
+  const price = paid ? paidText : messages.freeTransfer;
 
   function describeTransfer(duration: string): string {
     if (toStationId !== stationId) {
@@ -99,7 +104,7 @@ function TransferSummary({ integration }: IntegrationProps): ReactElement {
             <AppIcon icon={ChevronRight} size={sizes.iconSmall} tone="secondaryText" />
             <LineBadge lineId={toLine} />
           </Row>
-          <AppText variant="label" tone={paid ? 'text' : 'success'}>
+          <AppText variant="label" tone={paid && !isWaived ? 'text' : 'success'}>
             {price}
           </AppText>
         </Row>

@@ -137,3 +137,9 @@ test('an unknown id offers a way back', async () => {
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
   expect(screen.queryByText('Timetable')).toBeNull();
 });
+
+test('a paid connection is free on a day whose fare is waived', async () => {
+  await renderStation('parangaba', '2026-11-15 10:00');
+
+  expect(screen.getByLabelText(/Linha Nordeste.*Linha Sul, Free today/)).toBeOnTheScreen();
+});
