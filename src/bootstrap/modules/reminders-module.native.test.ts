@@ -179,6 +179,21 @@ describe('the refresh task', () => {
     expect(listDeliveredTitles(app)).toHaveLength(1);
   });
 
+  test('announces the dates of one announcement once, and records every id', async () => {
+    const app = await launchApp();
+    const files = createNewOperationFiles('2027-01-12');
+    const rules = JSON.parse(files['rules.json']);
+    rules.specialOperations.push({
+      ...rules.specialOperations.at(-1),
+      id: 'second',
+      date: '2027-01-24',
+    });
+    publishFiles(app.devices, { ...files, 'rules.json': JSON.stringify(rules) });
+    await runHeadlessTask(app);
+    await runHeadlessTask(app);
+    expect(listDeliveredTitles(app)).toEqual(['Sunday service (simulated)']);
+  });
+
   test('waits for writable storage before it announces an operation', async () => {
     const app = await launchApp();
     publishFiles(app.devices, createNewOperationFiles('2027-01-12'));

@@ -4,6 +4,7 @@ import { createStoredValue } from '@/core/storage/stored-value';
 import { z } from '@/core/validation/zod';
 import {
   buildOperationAlert,
+  groupByAnnouncement,
   listNewOperations,
 } from '@/features/routines/domain/operation-alerts';
 import type { RefreshAlert } from '@/features/routines/domain/planned-notification';
@@ -18,7 +19,7 @@ const NOTIFIED_IDS_KEY = 'system/notified-operations';
 export interface AlertSender {
   /** Notifies now, or else stores `alert` to be shown in the app. Resolves to whether either worked. */
   readonly sendAlert: (alert: RefreshAlert) => Promise<boolean>;
-  /** Sends one alert for each operation that is neither past, bundled nor already sent. */
+  /** Sends one alert per announcement, for its operations that are not past, bundled or sent. */
   readonly announceOperations: (data: TransitData) => Promise<void>;
 }
 
@@ -53,11 +54,12 @@ export function createAlertSender(
     if (notifiedIds.isErr()) return;
     for (const id of notifiedIds.value) knownIds.add(id);
 
-    for (const operation of listNewOperations(data, knownIds, now)) {
-      // If the process dies before the id is stored, the next run replaces this notification.
-      if (!(await sendAlert(buildOperationAlert(data, operation)))) continue;
-      knownIds.add(operation.id);
-      await storedIds.update((ids = []) => [...ids, operation.id]);
+    for (const operations of groupByAnnouncement(listNewOperations(data, knownIds, now))) {
+      // If the process dies before the ids are stored, the next run replaces this notification.
+      if (!(await sendAlert(buildOperationAlert(data, operations)))) continue;
+      const sentIds = operations.map(({ id }) => id);
+      for (const id of sentIds) knownIds.add(id);
+      await storedIds.update((ids = []) => [...ids, ...sentIds]);
     }
   }
 
