@@ -96,7 +96,11 @@ describe('the commute card', () => {
   test('gives no last train on an unannounced holiday', async () => {
     await renderHome('2027-02-09 23:20', NIGHT_COMMUTE);
 
-    expect(screen.getByLabelText(/^today, Timetable not published, Papicu/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(
+        /^today, Timetable not published, Papicu to Maracanaú, Next known time/,
+      ),
+    ).toBeOnTheScreen();
   });
 
   test.each(['12:00', '23:20'])('names the early closing of Christmas Eve at %s', async (time) => {

@@ -20,8 +20,5 @@ test('after the last train of a regular day, the caption gives its time', () => 
 });
 
 test('after the usual last train of an unannounced holiday, the caption gives no time', () => {
-  expect(listCaptions('2027-04-21 23:59')).toEqual([
-    'timetable not published',
-    'timetable not published',
-  ]);
+  expect(listCaptions('2027-04-21 23:59')).toEqual(['today unconfirmed', 'today unconfirmed']);
 });

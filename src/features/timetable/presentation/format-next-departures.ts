@@ -41,8 +41,8 @@ function formatUpcoming(
 
 /** An estimated last train does not prove that the service has ended, so its time is left out. */
 function formatLastDeparture(last: Departure, language: Language): string {
-  const { unpublished, lastWasAt } = timetableMessages[language];
-  return last.isEstimate ? unpublished : lastWasAt(formatInstantTime(last.at));
+  const { unconfirmedToday, lastWasAt } = timetableMessages[language];
+  return last.isEstimate ? unconfirmedToday : lastWasAt(formatInstantTime(last.at));
 }
 
 function formatWithoutEstimate(

@@ -126,7 +126,9 @@ export function NoTrainCommuteCard({ commute, onReverse }: NoTrainCardProps): Re
   const resumeText = useClockValue((now) => {
     if (resuming === undefined) return undefined;
     const { spoken } = formatCountdown(getDepartureInstant(resuming), now, language);
-    return messages.resumes(resuming.isEstimate ? `${spoken} (${estimate})` : spoken);
+    // On an unpublished day, a train may run before `resuming`.
+    const formatText = reason.type === 'unpublished' ? messages.nextKnown : messages.resumes;
+    return formatText(resuming.isEstimate ? `${spoken} (${estimate})` : spoken);
   });
   const operation = 'operation' in reason ? reason.operation : undefined;
   const notes = [operation?.title[language], resumeText].filter((note) => note !== undefined);
