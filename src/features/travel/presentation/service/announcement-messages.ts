@@ -51,7 +51,7 @@ export const announcementMessages = defineMessages({
     replannedBody: (train, station, time) => `Pegue ${train}. Você chega a ${station} às ${time}.`,
     lastTrainTitle: 'Não há mais trem hoje',
     lastTrainBody: (station) =>
-      `Pela tabela, não dá mais para chegar a ${station} hoje. Procure um funcionário.`,
+      `Pelos horários, não dá mais para chegar a ${station} hoje. Procure um funcionário.`,
     expiredTitle: 'O aviso de descida foi desligado',
     expiredBody: (station) =>
       `A viagem até ${station} passou 30 minutos da chegada prevista. Inicie outra para ter o aviso.`,
