@@ -3,7 +3,7 @@ import { getRoutePoint } from '@dev/ride-simulation/track-point';
 import { getItem } from '@/core/collections';
 import type { LocationFix } from '@/core/devices/location-provider';
 import { type Instant, SECOND_MS } from '@/core/time/time';
-import { findBestItinerary } from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import { type Itinerary, listRides } from '@/features/routing/domain/itinerary';
 import { loadBundledData } from '@/features/transit-data/data/bundled-data';
 import { getRideRoute } from '@/features/travel/domain/ride-route';
@@ -29,7 +29,8 @@ export function parseTuesdayTime(time: string): Instant {
 
 export function planTestTrip(fromId: string, toId: string, time: string): TestTrip {
   const data = loadBundledData();
-  const itinerary = findBestItinerary(data, { fromId, toId, departAt: parseTuesdayTime(time) });
+  const departAt = parseTuesdayTime(time);
+  const [itinerary] = findTripItineraries(data, { fromId, toId, departAt, count: 1 });
   if (itinerary === undefined) throw new Error(`No itinerary from "${fromId}" to "${toId}"`);
   return {
     itinerary,

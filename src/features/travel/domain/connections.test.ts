@@ -79,3 +79,11 @@ describe('a transfer', () => {
     expect(trip.getAlertAt(1)).toBeUndefined();
   });
 });
+
+test('a trip with three transfers is planned again after a missed train', () => {
+  const airportTrip = planTestTrip('caucaia', 'aeroporto', '07:00');
+  const trip = startTrip(airportTrip, '06:55');
+  trip.sendFixes(...repeatFix(airportTrip.createFix('06:55', 'caucaia'), '07:10'));
+  expect(trip.effects).toEqual([{ type: 'replanned', rideIndex: 0 }]);
+  expect(trip.listDepartures()[0]).toBe('07:45');
+});

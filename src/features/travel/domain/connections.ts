@@ -1,6 +1,6 @@
 import { getItem } from '@/core/collections';
 import { type Instant, MINUTE_MS } from '@/core/time/time';
-import { findBestItinerary } from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
 import { listRides } from '@/features/routing/domain/itinerary';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
@@ -33,10 +33,11 @@ export function replanRides(
   rideIndex: number,
   departAt: Instant,
 ): TravelSession | undefined {
-  const itinerary = findBestItinerary(data, {
+  const [itinerary] = findTripItineraries(data, {
     fromId: getBoardingStationId(getItem(session.rides, rideIndex)),
     toId: getExitStationId(getLastRide(session)),
     departAt,
+    count: 1,
   });
   // After midnight the router also offers the morning's first train, which nobody waits for.
   if (itinerary?.serviceDate !== getCurrentRide(session).serviceDate) return undefined;
