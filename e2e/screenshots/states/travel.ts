@@ -71,6 +71,8 @@ function createTripState(
 }
 
 const TRANSFER_TRIP = { toId: 'papicu', departTime: '09:00' };
+/** The 19:27 train instead of the 18:47, which has the day's last connection. */
+const LATE_TRIP = { fromId: 'papicu', toId: 'caucaia', departTime: '18:40', delayMinutes: 40 };
 
 export const states: readonly ScreenState[] = [
   createTripState('before-boarding', { stopIndex: 0, delayMinutes: -3 }),
@@ -91,6 +93,8 @@ export const states: readonly ScreenState[] = [
     stopIndex: 0,
     delayMinutes: 4,
   }),
+  createTripState('no-connection', { ...LATE_TRIP, stopIndex: 4 }),
+  createTripState('no-connection-alert', { ...LATE_TRIP, stopIndex: 8 }),
   createTripState('alert', { stopIndex: 14 }),
   createTripState(
     'alert-estimate',

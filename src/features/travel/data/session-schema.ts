@@ -63,6 +63,7 @@ export const sessionSchema: z.ZodMiniType<TravelSession> = z
     rides: z.array(rideSchema),
     rideIndex: indexSchema,
     phase: phaseSchema,
+    unreachableRideIndex: z.optional(indexSchema),
     lastFixAt: z.optional(z.number()),
   })
   .check(z.refine(hasValidIndexes, 'rideIndex or stopIndex is out of range'));

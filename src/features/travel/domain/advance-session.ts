@@ -7,7 +7,7 @@ import { dismissAlert, recordScheduledAlerts, rescheduleAlerts } from './alert-s
 import { applyFix, isRideOver } from './apply-fix';
 import { correctPosition, type StopRef } from './correct-position';
 import { selectUsableFixes } from './fix-filter';
-import { finishRide } from './ride-steps';
+import { finishEstimatedRide } from './ride-steps';
 import { createTransition, runSteps, type Transition } from './transition';
 import { hasSignal } from './travel-progress';
 import {
@@ -45,12 +45,13 @@ export function createSession(itinerary: Itinerary, now: Instant): TravelSession
 }
 
 /** The last ride never ends on an estimate: the train may be late, and the rider still aboard. */
-function skipFinishedRides(data: TransitData, session: TravelSession, now: Instant): TravelSession {
-  let current = session;
-  while (current.rideIndex < current.rides.length - 1 && isRideOver(data, current, now)) {
-    current = finishRide(current).session;
-  }
-  return current;
+function skipFinishedRides(data: TransitData, session: TravelSession, now: Instant): Transition {
+  const isLastRide = session.rideIndex === session.rides.length - 1;
+  if (isLastRide || !isRideOver(data, session, now)) return createTransition(session);
+  return runSteps(session, [
+    (current) => finishEstimatedRide(data, current),
+    (current) => skipFinishedRides(data, current, now),
+  ]);
 }
 
 function expireSession(session: TravelSession, now: Instant): Transition {
@@ -71,7 +72,7 @@ function applyEvent(
 ): Transition {
   switch (event.type) {
     case 'tick':
-      return createTransition(skipFinishedRides(data, session, now));
+      return skipFinishedRides(data, session, now);
     case 'fixes':
       return runSteps(
         session,
@@ -97,7 +98,7 @@ export function advanceSession(
   const { data, now } = context;
   if (now >= getExpiryInstant(session)) return expireSession(session, now);
   return runSteps(session, [
-    (current) => recordScheduledAlerts(current, now),
+    (current) => recordScheduledAlerts(data, current, now),
     (current) => applyEvent(current, event, context),
     (current) => rescheduleAlerts(data, current, now),
   ]);

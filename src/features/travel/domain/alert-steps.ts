@@ -6,12 +6,19 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 import { estimateAlertInstant } from './alert-time';
 import { describeAlert } from './get-off-alert';
 import { createTransition, runSteps, type Transition } from './transition';
-import { getCurrentRide, hasNoTrainLeft, replaceRide, type TravelSession } from './travel-session';
+import {
+  countAvailableRides,
+  getCurrentRide,
+  hasNoTrainLeft,
+  replaceRide,
+  type TravelSession,
+} from './travel-session';
 
 type AlertTrigger = 'position' | 'estimate' | 'schedule';
 
 /** Does nothing when the alert of the ride at `rideIndex` has already been delivered. */
 export function deliverAlert(
+  data: TransitData,
   session: TravelSession,
   rideIndex: number,
   trigger: AlertTrigger,
@@ -28,17 +35,21 @@ export function deliverAlert(
     }),
     {
       type: 'alert',
-      alert: describeAlert(session, rideIndex, { stopIndex, isEstimate }),
+      alert: describeAlert(data, session, rideIndex, { stopIndex, isEstimate }),
       wasScheduled: trigger === 'schedule',
     },
   );
 }
 
 /** Records the alerts whose notification came due while no code was running. */
-export function recordScheduledAlerts(session: TravelSession, now: Instant): Transition {
+export function recordScheduledAlerts(
+  data: TransitData,
+  session: TravelSession,
+  now: Instant,
+): Transition {
   const steps = session.rides.flatMap(({ alert }, rideIndex) =>
     alert.status === 'pending' && (alert.at ?? Infinity) <= now
-      ? (current: TravelSession) => deliverAlert(current, rideIndex, 'schedule')
+      ? (current: TravelSession) => deliverAlert(data, current, rideIndex, 'schedule')
       : [],
   );
   return runSteps(session, steps);
@@ -52,12 +63,13 @@ function rescheduleAlert(
 ): Transition {
   const ride = getItem(session.rides, rideIndex);
   if (ride.alert.status === 'delivered') return createTransition(session);
+  const hasNoTrain = hasNoTrainLeft(session) || rideIndex >= countAvailableRides(session);
   // Whole seconds, so that a negligible change schedules no notification again.
-  const at = hasNoTrainLeft(session)
+  const at = hasNoTrain
     ? undefined
     : Math.round(estimateAlertInstant(data, session, rideIndex) / SECOND_MS) * SECOND_MS;
   if (at !== undefined && at <= now + IMMEDIATE_DELIVERY_WINDOW_MS) {
-    return deliverAlert(session, rideIndex, 'estimate');
+    return deliverAlert(data, session, rideIndex, 'estimate');
   }
   if (at === ride.alert.at) return createTransition(session);
   return createTransition(

@@ -10,7 +10,7 @@ import {
   type UsableFix,
 } from './fix-filter';
 import { getRideRoute } from './ride-route';
-import { finishRide, followTrip, recordRiding, recordWaiting } from './ride-steps';
+import { finishEstimatedRide, followTrip, recordRiding, recordWaiting } from './ride-steps';
 import { createTransition, runSteps, type Transition } from './transition';
 import { estimateExitInstant, hasSignal } from './travel-progress';
 import {
@@ -31,7 +31,7 @@ export function isRideOver(data: TransitData, session: TravelSession, now: Insta
 
 function applyOffTrackFix(data: TransitData, session: TravelSession, fix: UsableFix): Transition {
   // The rider has come up from an underground station, or is already on the next line.
-  if (isRideOver(data, session, fix.at)) return finishRide(session);
+  if (isRideOver(data, session, fix.at)) return finishEstimatedRide(data, session);
   const { phase } = session;
   if (phase.status === 'riding') return createTransition(session);
   return createTransition({
@@ -58,12 +58,11 @@ function applyWaitingPosition(
   if (result.status === 'ignored') return createTransition(session);
   const located = { ...session, lastFixAt: position.at };
   if (result.status === 'boarded') {
-    const boarded = followTrip(data, located, position);
-    return recordRiding(
-      data,
-      boarded,
-      trackPosition(getRideRoute(data, ride), position, phase.position),
-    );
+    const trackedPosition = trackPosition(getRideRoute(data, ride), position, phase.position);
+    return runSteps(located, [
+      (current) => followTrip(data, current, position),
+      (current) => recordRiding(data, current, trackedPosition),
+    ]);
   }
   const hasTurned = result.phase.isOppositeDirection === true && phase.isOppositeDirection !== true;
   return runSteps(located, [

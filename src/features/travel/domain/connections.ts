@@ -4,7 +4,9 @@ import { findTripItineraries } from '@/features/routing/domain/find-trip-itinera
 import { listRides } from '@/features/routing/domain/itinerary';
 import type { TransitData } from '@/features/transit-data/domain/transit-data';
 
+import { listRideDelays } from './travel-progress';
 import {
+  countAvailableRides,
   createSessionRide,
   getBoardingStationId,
   getCurrentRide,
@@ -26,6 +28,18 @@ export function getMissedInstant(session: TravelSession, rideIndex: number): Ins
   return getStopInstant(getItem(session.rides, rideIndex), 0) + timeoutMs;
 }
 
+/**
+ * Returns the number of rides before the first connection that will have left. Connections are
+ * planned again only after boarding, so a waiting rider can be too late for one that has a successor.
+ */
+export function countReachableRides(data: TransitData, session: TravelSession): number {
+  const availableCount = countAvailableRides(session);
+  const missedIndex = listRideDelays(data, session).findIndex(
+    (delayMs, rideIndex) => rideIndex > session.rideIndex && delayMs > CONNECTION_TIMEOUT_MS,
+  );
+  return missedIndex === -1 ? availableCount : Math.min(missedIndex, availableCount);
+}
+
 /** Replaces the rides from `rideIndex` on. Returns undefined when no train is left that day. */
 export function replanRides(
   data: TransitData,
@@ -43,7 +57,11 @@ export function replanRides(
   if (itinerary?.serviceDate !== getCurrentRide(session).serviceDate) return undefined;
   const rides = listRides(itinerary).map((leg) => createSessionRide(leg, itinerary.serviceDate));
   if (rides.length === 0) return undefined;
-  return { ...session, rides: [...session.rides.slice(0, rideIndex), ...rides] };
+  return {
+    ...session,
+    rides: [...session.rides.slice(0, rideIndex), ...rides],
+    unreachableRideIndex: undefined,
+  };
 }
 
 /** Plans the rides after the current one, which reaches its exit at `arrivalAt`. */

@@ -5,7 +5,7 @@ import type { TransitData } from '@/features/transit-data/domain/transit-data';
 import { trackPosition } from './fix-filter';
 import { getRideRoute, PLATFORM_RADIUS_METERS } from './ride-route';
 import { followTrip, recordRiding, recordWaiting } from './ride-steps';
-import { createTransition, type Transition } from './transition';
+import { createTransition, runSteps, type Transition } from './transition';
 import {
   type AlertState,
   getAlertIndex,
@@ -57,5 +57,8 @@ export function correctPosition(
   };
   return stop.stopIndex === 0
     ? recordWaiting(data, corrected, phase)
-    : recordRiding(data, followTrip(data, corrected, position), position);
+    : runSteps(corrected, [
+        (current) => followTrip(data, current, position),
+        (current) => recordRiding(data, current, position),
+      ]);
 }

@@ -18,6 +18,7 @@ import {
   getCurrentRide,
   getExitIndex,
   getStopInstant,
+  hasNoConnectionLeft,
   replaceRide,
   type RoutePosition,
   type TrackedPosition,
@@ -31,11 +32,22 @@ export function finishRide(session: TravelSession, lastSeenAt?: Instant): Transi
   if (session.rideIndex === session.rides.length - 1) {
     return createTransition(session, { type: 'end', reason: 'arrived' });
   }
+  const rideIndex = session.rideIndex + 1;
+  const missedTrain = rideIndex === session.unreachableRideIndex ? 'no_alternative' : undefined;
   return createTransition({
     ...session,
-    rideIndex: session.rideIndex + 1,
-    phase: { status: 'waiting', lastSeenAt },
+    rideIndex,
+    phase: { status: 'waiting', lastSeenAt, missedTrain },
   });
+}
+
+/** Announces, once, that no train after the current ride reaches the destination. */
+function recordNoConnection(session: TravelSession): Transition {
+  const unreachableRideIndex = session.rideIndex + 1;
+  const isLastRide = unreachableRideIndex === session.rides.length;
+  return isLastRide || unreachableRideIndex === session.unreachableRideIndex
+    ? createTransition(session)
+    : createTransition({ ...session, unreachableRideIndex }, { type: 'last_connection_missed' });
 }
 
 /** Matches the current ride to the trip that is at `position`, and the connections to that trip. */
@@ -43,28 +55,37 @@ export function followTrip(
   data: TransitData,
   session: TravelSession,
   position: RoutePosition,
-): TravelSession {
+): Transition {
   const ride = getCurrentRide(session);
   const route = getRideRoute(data, ride);
   const matchedRide = matchTrip(data, route, ride, position);
-  if (matchedRide === ride) return session;
+  if (matchedRide === ride) return createTransition(session);
   const matched = replaceRide(session, session.rideIndex, matchedRide);
   // The scheduled arrival, not the delayed one: a connecting train can be late too.
   const earlinessMs = Math.min(0, measureDelay(route, matchedRide, position));
   const arrivalAt = getStopInstant(matchedRide, getExitIndex(matchedRide)) + earlinessMs;
-  return replanConnections(data, matched, arrivalAt) ?? matched;
+  const replanned = replanConnections(data, matched, arrivalAt);
+  return replanned === undefined ? recordNoConnection(matched) : createTransition(replanned);
 }
 
-/** Replaces the next train when the current one is too late to reach it. */
+/** Replaces the next train when the current one is too late for it, or in time again. */
 function checkConnection(data: TransitData, session: TravelSession): Transition {
   const rideIndex = session.rideIndex + 1;
   if (rideIndex === session.rides.length) return createTransition(session);
   const arrivalAt = estimateExitInstant(data, session);
-  if (arrivalAt <= getMissedInstant(session, rideIndex)) return createTransition(session);
+  const wasUnreachable = hasNoConnectionLeft(session);
+  if (!wasUnreachable && arrivalAt <= getMissedInstant(session, rideIndex)) {
+    return createTransition(session);
+  }
   const replanned = replanConnections(data, session, arrivalAt);
-  return replanned === undefined
-    ? createTransition(session)
-    : createTransition(replanned, { type: 'replanned', rideIndex });
+  if (replanned === undefined) return recordNoConnection(session);
+  const type = wasUnreachable ? 'connection_restored' : 'replanned';
+  return createTransition(replanned, { type, rideIndex });
+}
+
+/** Ends a ride at its estimated time. Boarding may have gone unseen, and its connection unchecked. */
+export function finishEstimatedRide(data: TransitData, session: TravelSession): Transition {
+  return runSteps(session, [(current) => checkConnection(data, current), finishRide]);
 }
 
 /** Records that the rider is on the train at `position`. */
@@ -86,7 +107,7 @@ export function recordRiding(
     (current) => checkConnection(data, current),
     (current) =>
       stopIndex >= getAlertIndex(ride)
-        ? deliverAlert(current, current.rideIndex, 'position')
+        ? deliverAlert(data, current, current.rideIndex, 'position')
         : createTransition(current),
     (current) => (isAtExit ? finishRide(current, position.at) : createTransition(current)),
   ]);

@@ -8,6 +8,10 @@ export type PlanChange =
   /** The ride at `rideIndex` now has a later train. */
   | { readonly type: 'replanned'; readonly rideIndex: number }
   | { readonly type: 'last_train_missed' }
+  /** The current train is too late for the day's last connection. */
+  | { readonly type: 'last_connection_missed' }
+  /** After `last_connection_missed`, the ride at `rideIndex` is reachable again. */
+  | { readonly type: 'connection_restored'; readonly rideIndex: number }
   /** The session has reached its time limit while the rider still awaits an alert. */
   | { readonly type: 'alert_expired' };
 

@@ -65,6 +65,8 @@ export interface TravelSession {
   readonly rideIndex: number;
   /** The progress of the ride at `rideIndex`. */
   readonly phase: WaitingPhase | RidingPhase;
+  /** The first ride that the rider is too late for, when no later train reaches the destination. */
+  readonly unreachableRideIndex?: number;
   /** The time of the last usable fix. */
   readonly lastFixAt?: Instant;
 }
@@ -92,6 +94,17 @@ export function getObservedInstant({ phase }: TravelSession): Instant | undefine
 /** Returns whether the rider missed the day's last train and has not been seen on a late one. */
 export function hasNoTrainLeft({ phase }: TravelSession): boolean {
   return phase.status === 'waiting' && phase.missedTrain === 'no_alternative';
+}
+
+/** Returns the number of rides before the first one ahead that has no train left to take. */
+export function countAvailableRides(session: TravelSession): number {
+  const { rides, rideIndex, unreachableRideIndex = rides.length } = session;
+  return unreachableRideIndex > rideIndex ? unreachableRideIndex : rides.length;
+}
+
+/** Returns whether the day's last connection leaves before the rider can reach it. */
+export function hasNoConnectionLeft(session: TravelSession): boolean {
+  return countAvailableRides(session) < session.rides.length;
 }
 
 export function replaceRide(
@@ -132,8 +145,9 @@ export function getExitInstant(ride: SessionRide): Instant {
   return getStopInstant(ride, getExitIndex(ride));
 }
 
+/** The current ride can end after the last one, if that is unreachable. */
 export function getExpiryInstant(session: TravelSession): Instant {
-  return getExitInstant(getLastRide(session)) + EXPIRY_DELAY_MS;
+  return Math.max(...session.rides.map(getExitInstant)) + EXPIRY_DELAY_MS;
 }
 
 export function followsItinerary(session: TravelSession, itinerary: Itinerary): boolean {

@@ -18,7 +18,9 @@ export const travelMessages = defineMessages({
     spokenCurrent: (station: string) => `Current station: ${station}`,
     spokenNext: (station: string) => `Next station: ${station}`,
     finalArrival: (station: string, time: string) => `Then ${station}, arriving ~${time}`,
+    noConnection: (station: string) => `No later train to ${station} today`,
     notes: {
+      no_connection: 'Too late for the last connection. The get-off alert stays on.',
       no_alternative: 'The timetable has no other train today. Ask the station staff.',
       missed: 'That train has gone, so these are the new times.',
       opposite: 'You went the opposite way. The get-off alert stays on.',
@@ -90,7 +92,9 @@ export const travelMessages = defineMessages({
     spokenCurrent: (station) => `Estação atual: ${station}`,
     spokenNext: (station) => `Próxima estação: ${station}`,
     finalArrival: (station, time) => `Depois ${station}, chegada ~${time}`,
+    noConnection: (station) => `Não há mais trem para ${station} hoje`,
     notes: {
+      no_connection: 'Não dá tempo de pegar a última conexão. O aviso de descida continua ligado.',
       no_alternative: 'Pelos horários, não há outro trem hoje. Procure um funcionário.',
       missed: 'Aquele trem já saiu; estes são os novos horários.',
       opposite: 'Você foi no sentido contrário. O aviso de descida continua ligado.',

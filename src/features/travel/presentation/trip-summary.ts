@@ -4,6 +4,7 @@ import type { Language } from '@/core/i18n/messages';
 import { formatInstantTime, type Instant, MINUTE_MS } from '@/core/time/time';
 import { getLine, getStation } from '@/features/transit-data/domain/transit-data';
 
+import { countReachableRides } from '../domain/connections';
 import { listRideDelays } from '../domain/travel-progress';
 import {
   getBoardingStationId,
@@ -13,6 +14,7 @@ import {
   getExitStationId,
   getLastRide,
   getStopInstant,
+  hasNoConnectionLeft,
   hasNoTrainLeft,
 } from '../domain/travel-session';
 import { travelMessages } from './messages';
@@ -32,7 +34,7 @@ export interface TripSummary extends Instruction {
   readonly exitName: string;
   /** Absent when no train is left to take. */
   readonly exitTime?: string;
-  /** The arrival at the end of the last ride, while a transfer lies ahead. */
+  /** The arrival at the end of the last ride, while a transfer lies ahead, or that none is left. */
   readonly finalArrival?: string;
   readonly spokenText: string;
 }
@@ -93,7 +95,10 @@ export function summarizeTrip(travel: ActiveTravel, language: Language): TripSum
   const lastRide = getLastRide(session);
   const finalName = getStation(data, getExitStationId(lastRide)).name;
   const finalTime = formatDelayedTime(getExitInstant(lastRide), delays.at(-1) ?? 0);
-  const hasTransfer = hasTrain && lastRide !== ride;
+  const hasTransfer =
+    hasTrain && lastRide !== ride && countReachableRides(data, session) === session.rides.length;
+  const noConnectionText =
+    hasTrain && hasNoConnectionLeft(session) ? messages.noConnection(finalName) : undefined;
   const terminusName = getStation(data, ride.terminusId).name;
 
   return {
@@ -102,12 +107,13 @@ export function summarizeTrip(travel: ActiveTravel, language: Language): TripSum
     direction: `${line.name} · ${commonMessages[language].towards} ${terminusName}`,
     exitName,
     exitTime: hasTrain ? exitTime : undefined,
-    finalArrival: hasTransfer ? messages.finalArrival(finalName, finalTime) : undefined,
+    finalArrival: hasTransfer ? messages.finalArrival(finalName, finalTime) : noConnectionText,
     spokenText: [
       ...listSpokenStations(travel, language),
       [instruction.lead, instruction.value, instruction.unit].join(' ').trim(),
       ...(hasTrain ? [messages.spokenArrival(exitName, exitTime)] : []),
       ...(hasTransfer ? [messages.spokenArrival(finalName, finalTime)] : []),
+      ...(noConnectionText === undefined ? [] : [noConnectionText]),
     ].join('. '),
   };
 }

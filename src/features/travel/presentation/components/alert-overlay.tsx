@@ -77,7 +77,7 @@ function FullScreenAlert({ travel }: { readonly travel: ActiveTravel }): ReactEl
   const isLargeText = useIsLargeText();
 
   // The estimate has its own banner here, so the text leaves that sentence out.
-  const alert = describeAlert(session, session.rideIndex, {
+  const alert = describeAlert(data, session, session.rideIndex, {
     stopIndex: progress.stopIndex,
     isEstimate: false,
   });

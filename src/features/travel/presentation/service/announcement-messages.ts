@@ -11,6 +11,9 @@ export const announcementMessages = defineMessages({
     getOffAfter: (stations: string) => `Get off after ${stations}.`,
     getReady: 'Get ready to get off.',
     connection: (train: string) => `Then take ${train}.`,
+    missedConnection: 'Your connection has probably left: check the next train at the station.',
+    noConnection: (station: string) =>
+      `There is no later train to ${station} today. Ask the station staff.`,
     train: (line: string, terminus: string, station: string, time: string) =>
       `${line} towards ${terminus}, from ${station} at ${time}`,
     checkStationName: 'This is an estimate: check the station’s name.',
@@ -18,6 +21,8 @@ export const announcementMessages = defineMessages({
     oppositeBody: (terminus: string) =>
       `Your train goes towards ${terminus}. The get-off alert stays on.`,
     missedConnectionTitle: 'Missed connection: new times',
+    lastConnectionTitle: 'Too late for the last connection',
+    restoredConnectionTitle: 'You can make the connection again',
     missedTrainTitle: 'Missed train: new times',
     replannedBody: (train: string, station: string, time: string) =>
       `Take ${train}. You reach ${station} at ${time}.`,
@@ -40,6 +45,8 @@ export const announcementMessages = defineMessages({
     getOffAfter: (stations) => `Desça depois de ${stations}.`,
     getReady: 'Prepare-se para descer.',
     connection: (train) => `Em seguida, pegue ${train}.`,
+    missedConnection: 'Sua conexão já deve ter saído: confira o próximo trem na estação.',
+    noConnection: (station) => `Não há mais trem para ${station} hoje. Procure um funcionário.`,
     train: (line, terminus, station, time) =>
       `${line}, sentido ${terminus}, em ${station} às ${time}`,
     checkStationName: 'É uma estimativa: confira o nome da estação.',
@@ -47,6 +54,8 @@ export const announcementMessages = defineMessages({
     oppositeBody: (terminus) =>
       `Seu trem vai no sentido ${terminus}. O aviso de descida continua ligado.`,
     missedConnectionTitle: 'Conexão perdida: novos horários',
+    lastConnectionTitle: 'Não dá tempo de pegar a última conexão',
+    restoredConnectionTitle: 'Agora dá tempo de pegar a conexão',
     missedTrainTitle: 'Trem perdido: novos horários',
     replannedBody: (train, station, time) => `Pegue ${train}. Você chega a ${station} às ${time}.`,
     lastTrainTitle: 'Não há mais trem hoje',

@@ -4,7 +4,7 @@ import type { Language } from '@/core/i18n/messages';
 import { formatInstantTime } from '@/core/time/time';
 import { getLine, getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import type { GetOffAlert } from '../../domain/get-off-alert';
+import type { Connection, GetOffAlert } from '../../domain/get-off-alert';
 import type { PlanChange } from '../../domain/transition';
 import {
   getBoardingStationId,
@@ -32,6 +32,18 @@ function formatTrain(data: TransitData, ride: SessionRide, language: Language): 
   );
 }
 
+function formatConnection(data: TransitData, connection: Connection, language: Language): string {
+  const messages = announcementMessages[language];
+  switch (connection.status) {
+    case 'reachable':
+      return messages.connection(formatTrain(data, connection.ride, language));
+    case 'missed':
+      return messages.missedConnection;
+    case 'no_alternative':
+      return messages.noConnection(getStation(data, connection.finalStationId).name);
+  }
+}
+
 /** Names the stations before the exit, since a rider who has just woken up cannot count them. */
 export function formatAlert(
   data: TransitData,
@@ -44,7 +56,7 @@ export function formatAlert(
     priorNames.length === 0
       ? messages.getReady
       : messages.getOffAfter(formatList(priorNames, language)),
-    alert.connection && messages.connection(formatTrain(data, alert.connection, language)),
+    alert.connection && formatConnection(data, alert.connection, language),
     alert.isEstimate ? messages.checkStationName : undefined,
   ];
   return {
@@ -62,6 +74,12 @@ export function formatPlanChange(
   const messages = announcementMessages[language];
   const lastRide = getLastRide(session);
   const exitName = getStation(data, getExitStationId(lastRide)).name;
+  const formatNewTimes = (rideIndex: number): string =>
+    messages.replannedBody(
+      formatTrain(data, getItem(session.rides, rideIndex), language),
+      exitName,
+      formatInstantTime(getExitInstant(lastRide)),
+    );
   switch (change.type) {
     case 'opposite_direction':
       return {
@@ -71,12 +89,12 @@ export function formatPlanChange(
     case 'replanned':
       return {
         title: change.rideIndex === 0 ? messages.missedTrainTitle : messages.missedConnectionTitle,
-        body: messages.replannedBody(
-          formatTrain(data, getItem(session.rides, change.rideIndex), language),
-          exitName,
-          formatInstantTime(getExitInstant(lastRide)),
-        ),
+        body: formatNewTimes(change.rideIndex),
       };
+    case 'connection_restored':
+      return { title: messages.restoredConnectionTitle, body: formatNewTimes(change.rideIndex) };
+    case 'last_connection_missed':
+      return { title: messages.lastConnectionTitle, body: messages.noConnection(exitName) };
     case 'alert_expired':
       return { title: messages.expiredTitle, body: messages.expiredBody(exitName) };
     case 'last_train_missed':

@@ -57,7 +57,7 @@ export function createTravelNotifier(
     const { sound, language } = getPreferences();
     return session.rides.flatMap(({ alert }, rideIndex) => {
       if (alert.status !== 'pending' || alert.at === undefined) return [];
-      const details = describeAlert(session, rideIndex, { isEstimate: true });
+      const details = describeAlert(data, session, rideIndex, { isEstimate: true });
       const text = formatAlert(data, details, language);
       return buildNotification(getAlertId(rideIndex), text, alert.at, sound);
     });

@@ -13,7 +13,7 @@ import { usePermissions } from '@/core/permissions/use-permissions';
 import { MINUTE_MS } from '@/core/time/time';
 
 import { getCurrentDelay } from '../../../domain/travel-progress';
-import { hasNoTrainLeft } from '../../../domain/travel-session';
+import { hasNoConnectionLeft, hasNoTrainLeft } from '../../../domain/travel-session';
 import { travelMessages } from '../../messages';
 import type { ActiveTravel } from '../../service/travel-state';
 
@@ -25,6 +25,7 @@ interface StatusNoteProps {
 }
 
 const ICONS: Readonly<Record<NoteKey, LucideIcon>> = {
+  no_connection: TriangleAlert,
   no_alternative: TriangleAlert,
   missed: TriangleAlert,
   opposite: ArrowLeftRight,
@@ -39,6 +40,7 @@ function selectNote(
 ): NoteKey | undefined {
   const { phase } = session;
   if (hasNoTrainLeft(session)) return 'no_alternative';
+  if (hasNoConnectionLeft(session)) return 'no_connection';
   if (phase.status === 'waiting' && !progress.isAboard) {
     if (phase.missedTrain === 'replanned') return 'missed';
     if (phase.isOppositeDirection === true) return 'opposite';

@@ -3,9 +3,11 @@ import type { Language } from '@/core/i18n/messages';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import { getStation } from '@/features/transit-data/domain/transit-data';
 
+import { countReachableRides } from '../../../domain/connections';
 import type { StopRef } from '../../../domain/correct-position';
 import { listRideDelays } from '../../../domain/travel-progress';
 import {
+  countAvailableRides,
   getAlertIndex,
   getExitIndex,
   getStopInstant,
@@ -19,7 +21,7 @@ import { formatDelayedTime } from '../../trip-summary';
 export interface TimelineStop extends StopRef {
   readonly ride: SessionRide;
   readonly station: Station;
-  /** Absent when no train is left to take. */
+  /** Absent when no train is left to take; empty on a connection that will have left. */
   readonly time?: string;
   readonly state: 'passed' | 'current' | 'upcoming';
   readonly isExit: boolean;
@@ -45,28 +47,35 @@ function getPositionNote(travel: ActiveTravel, stop: StopRef, language: Language
   return source === 'gps' ? messages.departed : messages.probablyHere;
 }
 
-/** Returns the stops of every ride, in order. A transfer station appears once for each ride. */
+/** Returns the stops of each available ride, in order. A transfer station appears once per ride. */
 export function listTimelineStops(travel: ActiveTravel, language: Language): TimelineStop[] {
   const { data, session } = travel;
   const messages = travelMessages[language];
   const delays = listRideDelays(data, session);
-  return session.rides.flatMap((ride, rideIndex) =>
+  const rides = session.rides.slice(0, countAvailableRides(session));
+  const reachableCount = countReachableRides(data, session);
+  return rides.flatMap((ride, rideIndex) =>
     ride.stops.map(({ stationId }, stopIndex) => {
       const stop = { rideIndex, stopIndex };
       const station = getStation(data, stationId);
       const state = getStopState(travel, stop);
       const isExit = stopIndex === getExitIndex(ride);
-      const isFinal = isExit && rideIndex === session.rides.length - 1;
-      const hasPendingAlert = ride.alert.status === 'pending' && stopIndex === getAlertIndex(ride);
+      const isFinal = isExit && rideIndex === rides.length - 1;
+      const hasPendingAlert =
+        !hasNoTrainLeft(session) &&
+        ride.alert.status === 'pending' &&
+        stopIndex === getAlertIndex(ride);
       const notes = [
         hasPendingAlert && (stopIndex === 0 ? messages.alertAtDeparture : messages.alertHere),
         getPositionNote(travel, stop, language),
         isExit && !isFinal && state !== 'passed' && messages.changeHere,
         station.isUnderground && state !== 'passed' && messages.underground,
       ].filter((note) => note !== false);
-      const time = hasNoTrainLeft(session)
-        ? undefined
-        : formatDelayedTime(getStopInstant(ride, stopIndex), getItem(delays, rideIndex));
+      const expectedTime =
+        rideIndex < reachableCount
+          ? formatDelayedTime(getStopInstant(ride, stopIndex), getItem(delays, rideIndex))
+          : '';
+      const time = hasNoTrainLeft(session) ? undefined : expectedTime;
       return { ...stop, ride, station, time, state, isExit, isFinal, hasPendingAlert, notes };
     }),
   );

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushTasks, renderApp } from '@tests/support/render-app';
-import { parseTuesdayTime, planTestTrip } from '@tests/support/travel';
+import { parseTuesdayTime, planTestTrip, repeatFix } from '@tests/support/travel';
 
 import { getItineraryHref } from '@/core/navigation/routes';
 
@@ -139,4 +139,35 @@ test('Home shows the running trip and opens it', async () => {
   await renderTrip({}, '/');
   await press(/^Trip in progress\. Board at Maracanaú 07:03/);
   expect(screen.getByRole('button', { name: 'Stop trip' })).toBeOnTheScreen();
+});
+
+describe('on a train that is too late for the last connection', () => {
+  async function renderLateTrip() {
+    const trip = planTestTrip('papicu', 'caucaia', '18:40');
+    const app = await renderApp('/travel', { now: parseTuesdayTime('18:40') });
+    await act(() => app.services.travel.service.start(trip.itinerary));
+    for (const fix of repeatFix(trip.createFix('18:47', 'papicu'), '19:27', 600)) {
+      await deliverFix(app, fix);
+    }
+    await deliverFix(app, trip.createFix('19:27:40', 'papicu', { offsetMeters: 500 }));
+    return app;
+  }
+
+  test('the screen says so and lists no connection', async () => {
+    await renderLateTrip();
+    expect(screen.getByText('No later train to Caucaia today')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Linha Sul|change here/)).toBeNull();
+  });
+
+  test('the only scheduled alert is for this ride, and says so', async () => {
+    const { devices } = await renderLateTrip();
+    expect(
+      devices.notifications.getPending().filter(({ id }) => id.startsWith('travel/')),
+    ).toMatchObject([
+      {
+        title: 'Parangaba in 2 stations',
+        body: expect.stringContaining('There is no later train to Caucaia today.'),
+      },
+    ]);
+  });
 });
