@@ -190,3 +190,24 @@ describe('the itinerary', () => {
     expect(screen.getByText('Remind me of the 08:11 train')).toBeOnTheScreen();
   });
 });
+
+describe('a day whose special hours have no timetable', () => {
+  const now = parseInstant('2026-12-24 10:00');
+  const HREFS = [getPlannerHref(TO_PAPICU), getItineraryHref({ ...TO_PAPICU, departAt: now })];
+
+  it.each(HREFS)('has one banner for the announcement and the estimate at %s', async (href) => {
+    await renderApp(href, { now });
+
+    expect(
+      screen.getByRole('button', { name: /close early.*times are estimates/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each(HREFS)('gives no time for the last way back at %s', async (href) => {
+    await renderApp(href, { now });
+
+    expect(screen.getByLabelText(/last way back/i)).toHaveAccessibleName(
+      'The last way back today is not confirmed. Trains may stop earlier than usual: ask at the station.',
+    );
+  });
+});

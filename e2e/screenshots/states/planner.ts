@@ -64,6 +64,7 @@ export const states: readonly ScreenState[] = [
     fromId: 'crato',
     toId: 'padre-cicero-crato',
   }),
+  createPlannerState('early-closing', '2026-12-24 10:00', TO_PAPICU),
   createPlannerState('no-way-back', '2027-01-12 19:00', { fromId: 'caucaia', toId: 'benfica' }),
   createPlannerState('no-destination', TUESDAY, {}),
   createPlannerState(

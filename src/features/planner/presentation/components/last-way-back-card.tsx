@@ -6,7 +6,6 @@ import { AppText } from '@/core/components/app-text';
 import { Banner } from '@/core/components/banner';
 import { Column, Row } from '@/core/components/stack';
 import { Touchable } from '@/core/components/touchable';
-import { commonMessages } from '@/core/i18n/common-messages';
 import { formatRelativeDate } from '@/core/i18n/format-day';
 import { useLanguage } from '@/core/i18n/use-messages';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
@@ -50,14 +49,23 @@ export function LastWayBackCard({
   if (isWalkOnly(itinerary)) return null;
 
   const wayBack = findLastWayBack(data, itinerary);
+  // The last trains are the ones that special hours remove, so their regular time would mislead.
+  if ((wayBack ?? itinerary).isEstimate) {
+    return (
+      <Banner
+        icon={Undo2}
+        title={messages.unconfirmedWayBackTitle(day)}
+        text={messages.unconfirmedWayBackText}
+      />
+    );
+  }
   if (wayBack === undefined) {
     return <Banner icon={Undo2} text={messages.noWayBack(day)} />;
   }
 
   const heading = messages.lastWayBack(day);
   const time = formatClockTime(wayBack.departure);
-  const estimate = wayBack.isEstimate ? ` (${commonMessages[language].estimate})` : '';
-  const origin = `${estimate}, ${messages.fromStation(getStation(data, wayBack.fromId).name)}`;
+  const origin = `, ${messages.fromStation(getStation(data, wayBack.fromId).name)}`;
   const sentence = `${heading} ${time}${origin}`;
   if (wayBack.departure < itinerary.arrival) {
     return <Banner icon={Undo2} text={`${sentence}. ${messages.lastWayBackTooEarly}`} />;

@@ -1,24 +1,40 @@
+import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/core/components/banner';
 import { formatDistance } from '@/core/i18n/format';
-import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useLanguage } from '@/core/i18n/use-messages';
+import { ROUTES } from '@/core/navigation/routes';
+import { findRelevantOperation } from '@/features/announcements/domain/operations';
 import { AnnouncementBanner } from '@/features/announcements/presentation/components/announcement-banner';
 import { type Itinerary, listRides } from '@/features/routing/domain/itinerary';
+import { useTransitData } from '@/features/transit-data/presentation/use-transit-data';
 
 import { isLongWalk } from '../../domain/final-walk';
 import type { FinalWalk } from '../../domain/plan-request';
 import { tripMessages } from '../../messages/trip-messages';
 
-/** Says that the times are unconfirmed, or else shows the day's announcement for these lines. */
+/** One banner with the day's announcement for these lines and whether the times are estimates. */
 export function ServiceBanner({ itinerary }: { readonly itinerary: Itinerary }): ReactElement {
-  const messages = useMessages(tripMessages);
-  if (itinerary.isEstimate) {
+  const data = useTransitData();
+  const language = useLanguage();
+  const messages = tripMessages[language];
+  const { serviceDate } = itinerary;
+  const lineIds = listRides(itinerary).map((ride) => ride.lineId);
+  if (!itinerary.isEstimate) return <AnnouncementBanner lineIds={lineIds} date={serviceDate} />;
+
+  const operation = findRelevantOperation(data, lineIds, serviceDate, serviceDate);
+  if (operation === undefined) {
     return <Banner title={messages.estimatedTimesTitle} text={messages.estimatedTimesText} />;
   }
-  const lineIds = listRides(itinerary).map((ride) => ride.lineId);
-  return <AnnouncementBanner lineIds={lineIds} date={itinerary.serviceDate} />;
+  return (
+    <Banner
+      title={`${operation.title[language]}.`}
+      text={messages.announcedEstimateText}
+      onPress={() => router.push(ROUTES.announcements)}
+    />
+  );
 }
 
 export function LongWalkBanner({ walk }: { readonly walk: FinalWalk }): ReactElement | null {
