@@ -6,6 +6,8 @@ import { getItineraryHref, getPlannerHref } from '@/core/navigation/routes';
 
 const NOW = parseInstant('2027-01-12 06:00');
 const TO_PAPICU = { fromId: 'benfica', toId: 'papicu' };
+const NEAR_MARACANAU = { lat: -3.877935, lon: -38.623756 };
+const WITHOUT_FIX = { now: NOW, position: null, profile: { starredStationIds: ['benfica'] } };
 const ITINERARY_HREF = getItineraryHref({
   ...TO_PAPICU,
   departAt: parseInstant('2027-01-12 07:30'),
@@ -90,6 +92,36 @@ describe('the planner', () => {
     await renderApp(getPlannerHref({ toId: 'papicu' }));
 
     expect(screen.getByRole('button', { name: 'From: Parangaba' })).toBeOnTheScreen();
+  });
+
+  it('keeps its origin when the rider moves', async () => {
+    const { devices } = await renderApp(getPlannerHref({ toId: 'papicu' }));
+    await act(() => devices.location.setPosition(NEAR_MARACANAU));
+
+    expect(screen.getByRole('button', { name: 'From: Parangaba' })).toBeOnTheScreen();
+  });
+
+  it('keeps its origin when the position is lost in the background', async () => {
+    const { devices } = await renderApp(getPlannerHref({ toId: 'papicu' }), { now: NOW });
+    await act(() => devices.location.setPosition(null));
+    await resumeAt(devices, '2027-01-12 08:00');
+
+    expect(screen.getByRole('button', { name: 'From: Parangaba' })).toBeOnTheScreen();
+  });
+
+  it('replaces a starred origin with the nearest station at the first fix', async () => {
+    const { devices } = await renderApp(getPlannerHref({ toId: 'papicu' }), WITHOUT_FIX);
+    await act(() => devices.location.setPosition(NEAR_MARACANAU));
+
+    expect(screen.getByRole('button', { name: 'From: Maracanaú' })).toBeOnTheScreen();
+  });
+
+  it('keeps a starred origin once a time is picked', async () => {
+    const { devices } = await renderApp(getPlannerHref({ toId: 'papicu' }), WITHOUT_FIX);
+    await pickTime(devices, 'Leave at', '07:30');
+    await act(() => devices.location.setPosition(NEAR_MARACANAU));
+
+    expect(screen.getByRole('button', { name: 'From: Benfica' })).toBeOnTheScreen();
   });
 
   it('plans tomorrow at UTC−3, whatever the zone of the phone', async () => {

@@ -55,11 +55,16 @@ export function Planner({ params }: { readonly params: TripParams }): ReactEleme
   const closePicker = (): void => setPickedEnd(undefined);
   const missingEnd = to === undefined ? 'to' : 'from';
 
+  function chooseTime(chosenTime: PlanTime | undefined): void {
+    ends.pinOrigin();
+    setTime(chosenTime);
+  }
+
   return (
     <Page title={messages.title}>
       <Column gap="sm">
         <EndsCard ends={ends} onPick={setPickedEnd} />
-        <TimeChips time={time} onChange={setTime} />
+        <TimeChips time={time} onChange={chooseTime} />
         {from === undefined || to === undefined ? (
           <MissingEnd end={missingEnd} onPick={() => setPickedEnd(missingEnd)} />
         ) : (
@@ -72,7 +77,7 @@ export function Planner({ params }: { readonly params: TripParams }): ReactEleme
               finalWalk: place && estimateFinalWalk(to, place),
             }}
             time={time}
-            actions={{ pickEnd: setPickedEnd, setStation: ends.setStation, setTime }}
+            actions={{ pickEnd: setPickedEnd, setStation: ends.setStation, setTime: chooseTime }}
           />
         )}
       </Column>
