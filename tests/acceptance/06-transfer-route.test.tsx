@@ -140,6 +140,16 @@ describe('the planner', () => {
     expect(getFirstResult()).toHaveAccessibleName(/arrives at 08:55/);
   });
 
+  it('leads from a deadline that no train meets any more to the next trip', async () => {
+    const now = parseInstant('2027-01-12 08:30');
+    const { devices } = await renderApp(getPlannerHref(TO_PAPICU), { now });
+    await pickTime(devices, 'Arrive by', '09:00');
+    expect(screen.getByText('No train arrives by 09:00')).toBeOnTheScreen();
+    await pressButton('See the next trip');
+
+    expect(getFirstResult()).toHaveAccessibleName(/^Leaves at 08:47/);
+  });
+
   it('recomputes "Now" on resume', async () => {
     const { devices } = await renderApp(getPlannerHref(TO_PAPICU), { now: NOW });
     await resumeAt(devices, '2027-01-12 08:00');

@@ -45,6 +45,13 @@ function tapButton(name: RegExp): (page: Page) => Promise<void> {
   return (page) => page.getByRole('button', { name }).first().tap();
 }
 
+async function pickNineOClockDeadline(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: /Arrive by|Chegar até/ }).tap();
+  await page.getByRole('textbox', { name: /Hour|Hora/ }).fill('09');
+  await page.getByRole('textbox', { name: /Minute|Minuto/ }).fill('00');
+  await page.getByRole('button', { name: /^(OK|Confirm|Done|Pronto)/ }).tap();
+}
+
 export const states: readonly ScreenState[] = [
   createPlannerState('results', TUESDAY, TO_PAPICU),
   createPlannerState('long-names', TUESDAY, {
@@ -77,6 +84,7 @@ export const states: readonly ScreenState[] = [
   createPlannerState('line-closed', '2027-01-16 10:00', { fromId: 'aeroporto', toId: 'benfica' }),
   createPlannerState('region-closed', '2027-01-16 10:00', { fromId: 'junco', toId: 'sumare' }),
   createPlannerState('after-last', '2027-01-12 22:40', { fromId: 'papicu', toId: 'maracanau' }),
+  createPlannerState('too-late', TUESDAY, TO_PAPICU, { prepare: pickNineOClockDeadline }),
   createPlannerState('unpublished', '2026-11-08 10:00', TO_PAPICU),
   createPlannerState('expired', '2028-01-04 10:00', TO_PAPICU),
   createPlannerState('other-region', TUESDAY, { fromId: 'benfica', toId: 'crato' }),

@@ -1,14 +1,22 @@
-import { addLocalDays, getLocalDate, type LocalDate } from '@/core/time/time';
+import { addLocalDays, getLocalDate, type Instant, type LocalDate } from '@/core/time/time';
 import { type DayQuery, findDayItinerary } from '@/features/routing/domain/day-itineraries';
-import { findLastItinerary } from '@/features/routing/domain/find-itineraries';
-import { type Itinerary, listRides } from '@/features/routing/domain/itinerary';
+import {
+  findItinerariesArrivingBy,
+  findLastItinerary,
+} from '@/features/routing/domain/find-itineraries';
+import { findTripItineraries } from '@/features/routing/domain/find-trip-itineraries';
+import {
+  getDepartureInstant,
+  type Itinerary,
+  listRides,
+} from '@/features/routing/domain/itinerary';
 import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
 import { rankStationsByDistance } from '@/features/stations/domain/nearest-stations';
 import { getLineService, listServiceDates } from '@/features/timetable/domain/line-service';
 import type { Station } from '@/features/transit-data/domain/timetable';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
-import type { PlanRequest } from './plan-request';
+import { getStationDeadline, type PlanRequest } from './plan-request';
 
 /** A station with trains, to use instead of an end of the trip that has none. */
 export interface StationSubstitute {
@@ -30,6 +38,8 @@ export type EmptyReason =
   | { readonly type: 'after_last'; readonly last: Itinerary }
   /** Even the day's first itinerary arrives after the deadline. */
   | { readonly type: 'before_first' }
+  /** No itinerary that has yet to leave meets the deadline. */
+  | { readonly type: 'too_late' }
   /** The lines run, but their trains do not connect. */
   | { readonly type: 'no_connection' };
 
@@ -46,6 +56,26 @@ function findFirstItinerary(data: TransitData, query: DayQuery): Itinerary | und
     if (itinerary !== undefined) return itinerary;
   }
   return undefined;
+}
+
+function findNextItinerary(
+  data: TransitData,
+  query: DayQuery,
+  now: Instant,
+): Itinerary | undefined {
+  const { fromId, toId } = query;
+  const [sameDay] = findTripItineraries(data, { fromId, toId, departAt: now, count: 1 });
+  return (
+    sameDay ??
+    findFirstItinerary(data, { ...query, serviceDate: addLocalDays(getLocalDate(now), 1) })
+  );
+}
+
+/** Returns whether the last itinerary that meets `arriveBy`, or else the day's first, has left. */
+function isTooLate(data: TransitData, query: DayQuery, arriveBy: Instant, now: Instant): boolean {
+  const [latest] = findItinerariesArrivingBy(data, { ...query, arriveBy, count: 1 });
+  const itinerary = latest ?? findDayItinerary(data, query, 0);
+  return itinerary !== undefined && getDepartureInstant(itinerary) < now;
 }
 
 function findSubstitute(data: TransitData, query: DayQuery): StationSubstitute | undefined {
@@ -87,12 +117,13 @@ function explainEmptyDay(data: TransitData, query: DayQuery, next?: Itinerary): 
 }
 
 /** For two different stations of one region between which `request` found no itinerary. */
-export function explainEmptyPlan(
-  data: TransitData,
-  { fromId, toId, time }: PlanRequest,
-): EmptyPlan {
+export function explainEmptyPlan(data: TransitData, request: PlanRequest): EmptyPlan {
+  const { fromId, toId, time, now = -Infinity } = request;
   const date = getLocalDate(time.at);
   const query = { fromId, toId, serviceDate: date, maxTransferCount: MAX_TWO_PART_TRANSFER_COUNT };
+  if (time.type === 'arrive' && isTooLate(data, query, getStationDeadline(request), now)) {
+    return { date, reason: { type: 'too_late' }, next: findNextItinerary(data, query, now) };
+  }
   const last = findLastItinerary(data, query);
   if (last !== undefined && time.type === 'arrive') {
     return { date, reason: { type: 'before_first' }, next: findFirstItinerary(data, query) };

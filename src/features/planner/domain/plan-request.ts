@@ -1,5 +1,5 @@
 import type { WalkEstimate } from '@/core/geo/geo';
-import type { Instant } from '@/core/time/time';
+import { type Instant, MINUTE_MS } from '@/core/time/time';
 import type { Place } from '@/features/transit-data/domain/timetable';
 
 export interface PlanTime {
@@ -17,4 +17,11 @@ export interface PlanRequest {
   readonly toId: string;
   readonly time: PlanTime;
   readonly finalWalk?: FinalWalk;
+  /** With a deadline, itineraries that leave before this instant are dropped. */
+  readonly now?: Instant;
+}
+
+/** For a request with a deadline, returns when the trip must reach its last station. */
+export function getStationDeadline({ time, finalWalk }: PlanRequest): Instant {
+  return time.at - (finalWalk?.minutes ?? 0) * MINUTE_MS;
 }

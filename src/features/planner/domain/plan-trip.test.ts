@@ -2,6 +2,7 @@ import { parseInstant } from '@tests/support/instants';
 import { formatTimes, getItinerary } from '@tests/support/itineraries';
 
 import { formatServiceTime } from '@/core/time/time';
+import { getDepartureInstant } from '@/features/routing/domain/itinerary';
 import { splitItinerary } from '@/features/routing/domain/two-part-trip';
 import { loadBundledData } from '@/features/transit-data/data/bundled-data';
 
@@ -49,6 +50,28 @@ test('a deadline at a place leaves time for the walk', () => {
     minutes: 19,
   });
   expect(formatTimes(itineraries[0])).toBe('08:41–09:35');
+});
+
+describe('a deadline from Benfica to Papicu', () => {
+  function planArrival(deadline, now) {
+    const time = { type: 'arrive', at: parseInstant(deadline) };
+    return planTrip(data, { fromId: 'benfica', toId: 'papicu', time, now: parseInstant(now) });
+  }
+
+  it('lists only the trains that have not left', () => {
+    const { itineraries } = planArrival('2027-01-12 09:00', '2027-01-12 08:00');
+    expect(itineraries.map(formatTimes)).toEqual(['08:11–08:55']);
+  });
+
+  it.each([
+    ['every train in time has left', '2027-01-12 09:00', '2027-01-12 08:30', '2027-01-12 08:47'],
+    ['even the first train has left', '2027-01-12 06:10', '2027-01-12 06:05', '2027-01-12 06:23'],
+    ['the day is over', '2027-01-13 00:30', '2027-01-12 23:50', '2027-01-13 05:47'],
+  ])('offers the next trip when %s', (_, deadline, now, expectedDeparture) => {
+    const { reason, next } = planArrival(deadline, now);
+    expect(reason.type).toBe('too_late');
+    expect(getDepartureInstant(next)).toBe(parseInstant(expectedDeparture));
+  });
 });
 
 describe('an empty result', () => {

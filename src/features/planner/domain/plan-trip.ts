@@ -1,16 +1,15 @@
-import { MINUTE_MS } from '@/core/time/time';
 import { MAX_TRANSFER_COUNT } from '@/features/routing/domain/day-itineraries';
 import {
   findItineraries,
   findItinerariesArrivingBy,
   findLastItinerary,
 } from '@/features/routing/domain/find-itineraries';
-import type { Itinerary } from '@/features/routing/domain/itinerary';
+import { getDepartureInstant, type Itinerary } from '@/features/routing/domain/itinerary';
 import { MAX_TWO_PART_TRANSFER_COUNT } from '@/features/routing/domain/two-part-trip';
 import { getStation, type TransitData } from '@/features/transit-data/domain/transit-data';
 
 import { type EmptyPlan, explainEmptyPlan } from './explain-empty-plan';
-import type { PlanRequest } from './plan-request';
+import { getStationDeadline, type PlanRequest } from './plan-request';
 
 export type Plan =
   /** With `two_parts`, every itinerary exceeds the transfer limit. Neither list is empty. */
@@ -23,14 +22,17 @@ export const RESULT_PAGE_SIZE = 3;
 
 function searchItineraries(
   data: TransitData,
-  { fromId, toId, time, finalWalk }: PlanRequest,
+  request: PlanRequest,
   count: number,
   maxTransferCount: number,
 ): Itinerary[] {
+  const { fromId, toId, time, now = -Infinity } = request;
   const query = { fromId, toId, count, maxTransferCount };
   if (time.type === 'depart') return findItineraries(data, { ...query, departAt: time.at });
-  const arriveBy = time.at - (finalWalk?.minutes ?? 0) * MINUTE_MS;
-  return findItinerariesArrivingBy(data, { ...query, arriveBy });
+  const arriveBy = getStationDeadline(request);
+  return findItinerariesArrivingBy(data, { ...query, arriveBy }).filter(
+    (itinerary) => getDepartureInstant(itinerary) >= now,
+  );
 }
 
 /** Returns up to `count` itineraries for `request`, best first, or the reason why there is none. */

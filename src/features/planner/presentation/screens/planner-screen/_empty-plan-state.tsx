@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -90,10 +91,15 @@ function explainReason(
     case 'before_first':
       return {
         icon: Sunrise,
-        title: messages.beforeFirstTitle(formatInstantTime(request.time.at)),
+        title: messages.missedDeadlineTitle(formatInstantTime(request.time.at)),
         text:
           next &&
           messages.beforeFirstText(formatClockTime(getFinalArrival(next, request.finalWalk))),
+      };
+    case 'too_late':
+      return {
+        icon: ClockAlert,
+        title: messages.missedDeadlineTitle(formatInstantTime(request.time.at)),
       };
     case 'no_connection':
       return {
@@ -134,8 +140,12 @@ export function EmptyPlanState(props: EmptyPlanStateProps): ReactElement {
     const describeNext =
       reason.type === 'unpublished' ? messages.nextPublishedTrip : messages.nextTrip;
     sentences.push(describeNext(nextDay, formatTripTime(next, next.departure, language)));
+    if (reason.type === 'too_late') {
+      const arrival = getFinalArrival(next, request.finalWalk);
+      sentences.push(messages.nextArrival(formatTripTime(next, arrival, language)));
+    }
     buttons.push({
-      title: messages.planNext(nextDay),
+      title: reason.type === 'too_late' ? messages.showNextTrip : messages.planNext(nextDay),
       onPress: () => actions.setTime({ type: 'depart', at: getDepartureInstant(next) }),
     });
   }

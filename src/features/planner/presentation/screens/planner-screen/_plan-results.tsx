@@ -80,7 +80,7 @@ function FinalWalkNotice({ itinerary, finalWalk }: TripProps): ReactElement | nu
 }
 
 interface PlanResultsProps {
-  readonly route: Omit<PlanRequest, 'time'>;
+  readonly route: Omit<PlanRequest, 'time' | 'now'>;
   /** Undefined means now. */
   readonly time: PlanTime | undefined;
   readonly actions: PlanActions;
@@ -92,7 +92,7 @@ export function PlanResults({ route, time, actions }: PlanResultsProps): ReactEl
   const { bike } = useProfile();
   const now = useNow();
   const [count, setCount] = useState(RESULT_PAGE_SIZE);
-  const request: PlanRequest = { ...route, time: time ?? { type: 'depart', at: now } };
+  const request: PlanRequest = { ...route, time: time ?? { type: 'depart', at: now }, now };
   // One extra itinerary tells whether there is another page.
   const plan = planTrip(data, request, count + 1);
 
