@@ -94,7 +94,9 @@ export const states: readonly ScreenState[] = [
     delayMinutes: 4,
   }),
   createTripState('no-connection', { ...LATE_TRIP, stopIndex: 4 }),
-  createTripState('no-connection-alert', { ...LATE_TRIP, stopIndex: 8 }),
+  createTripState('no-connection-alert', { ...LATE_TRIP, stopIndex: 6 }),
+  createTripState('no-connection-transfer', { ...LATE_TRIP, stopIndex: 8 }),
+  createTripState('late-for-connection', { ...LATE_TRIP, stopIndex: 0, delayMinutes: 9 }),
   createTripState('alert', { stopIndex: 14 }),
   createTripState(
     'alert-estimate',

@@ -52,7 +52,12 @@ function getInstruction(
   const ride = getCurrentRide(session);
   const missedTrain = session.phase.status === 'waiting' ? session.phase.missedTrain : undefined;
   const boardingName = getStation(data, getBoardingStationId(ride)).name;
-  if (missedTrain === 'no_alternative') return { lead: messages.noTrainFrom(boardingName) };
+  if (missedTrain === 'no_alternative') {
+    // Trains may still call here without reaching a later connection.
+    return {
+      lead: messages.noTrainTo(getStation(data, getExitStationId(getLastRide(session))).name),
+    };
+  }
 
   if (!progress.isAboard) {
     const value = formatInstantTime(getStopInstant(ride, 0));
@@ -98,7 +103,7 @@ export function summarizeTrip(travel: ActiveTravel, language: Language): TripSum
   const hasTransfer =
     hasTrain && lastRide !== ride && countReachableRides(data, session) === session.rides.length;
   const noConnectionText =
-    hasTrain && hasNoConnectionLeft(session) ? messages.noConnection(finalName) : undefined;
+    hasTrain && hasNoConnectionLeft(session) ? messages.noTrainTo(finalName) : undefined;
   const terminusName = getStation(data, ride.terminusId).name;
 
   return {

@@ -159,6 +159,11 @@ describe('on a train that is too late for the last connection', () => {
     expect(screen.queryByLabelText(/Linha Sul|change here/)).toBeNull();
   });
 
+  test('the transfer station names the destination, since other trains still call there', async () => {
+    await setTime(await renderLateTrip(), '20:05');
+    expect(screen.getByLabelText(/^No later train to Caucaia today\. Linha Sul/)).toBeOnTheScreen();
+  });
+
   test('the only scheduled alert is for this ride, and says so', async () => {
     const { devices } = await renderLateTrip();
     expect(
