@@ -7,7 +7,7 @@ enem-first-day:
     pt: Trens de graça no primeiro domingo do Enem
     en: Free trains on the first ENEM exam Sunday
   description:
-    pt: O app não tem a grade de horários deste dia.
+    pt: O app não tem os horários deste dia.
     en: The app does not have this day's timetable.
   dates: [2026-11-08]
   effect: unconfirmed
@@ -50,7 +50,7 @@ christmas-eve:
     pt: Linhas fecham mais cedo na véspera de Natal
     en: Lines close early on Christmas Eve
   description:
-    pt: O app não tem a grade de horários deste dia.
+    pt: O app não tem os horários deste dia.
     en: The app does not have this day's timetable.
   dates: [2026-12-24]
   effect: unconfirmed

@@ -63,14 +63,12 @@ export const weeklyHoursSchema = z.array(
 
 /** Accepts the keys of `records`, which `fileName` defines. */
 export function createReferenceSchema(records: object, fileName: string): z.ZodMiniString<string> {
-  return z
-    .string()
-    .check(
-      z.refine((id) => Object.hasOwn(records, id), {
-        error: `expected an id from data/${fileName}`,
-        abort: true,
-      }),
-    );
+  return z.string().check(
+    z.refine((id) => Object.hasOwn(records, id), {
+      error: `expected an id from data/${fileName}`,
+      abort: true,
+    }),
+  );
 }
 
 /** Like `createReferenceSchema`, and replaces the id by its record. */

@@ -5,7 +5,11 @@ const SOBRAL_POSITION = '-3.6830,-40.3500';
 
 export const states: readonly ScreenState[] = [
   { name: 'bike-no', href: '/bike', simulation: { now: MORNING } },
-  { name: 'bike-yes-counts', href: '/bike', simulation: { now: '2027-01-12T14:25', bikeFeed: 'on' } },
+  {
+    name: 'bike-yes-counts',
+    href: '/bike',
+    simulation: { now: '2027-01-12T14:25', bikeFeed: 'on' },
+  },
   { name: 'bike-sunday', href: '/bike', simulation: { now: '2027-01-17T10:00' } },
   { name: 'bike-holiday', href: '/bike', simulation: { now: '2027-04-21T10:00' } },
   { name: 'bike-no-position', href: '/bike', simulation: { now: MORNING, location: 'denied' } },

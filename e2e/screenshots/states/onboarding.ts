@@ -10,18 +10,16 @@ const FRESH_INSTALL = {
 const STEPS = ['welcome', 'bike', 'access', 'home', 'work', 'location', 'notifications'];
 
 export const states: readonly ScreenState[] = [
-  ...STEPS.map(
-    (step, stepIndex): ScreenState => ({
-      ...FRESH_INSTALL,
-      name: `onboarding-${stepIndex}-${step}`,
-      async prepare(page) {
-        // The footer's last button passes over the step.
-        for (let index = 0; index < stepIndex; index++) {
-          await page.getByRole('button').last().click();
-        }
-      },
-    }),
-  ),
+  ...STEPS.map((step, stepIndex): ScreenState => ({
+    ...FRESH_INSTALL,
+    name: `onboarding-${stepIndex}-${step}`,
+    async prepare(page) {
+      // The footer's last button passes over the step.
+      for (let index = 0; index < stepIndex; index++) {
+        await page.getByRole('button').last().click();
+      }
+    },
+  })),
   {
     ...FRESH_INSTALL,
     name: 'onboarding-answered',

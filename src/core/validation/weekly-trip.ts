@@ -23,7 +23,7 @@ export const fieldErrorMessages = defineMessages({
   },
   pt: {
     stationRequired: 'Escolha uma estação.',
-    stationRemoved: 'Esta estação saiu dos horários. Escolha de novo.',
+    stationRemoved: 'Esta estação não está mais nos horários. Escolha de novo.',
     sameStation: 'Escolha um destino diferente da origem.',
     differentRegions: 'Não há trem entre essas duas estações. Escolha uma da mesma região.',
     weekdayRequired: 'Escolha pelo menos um dia.',

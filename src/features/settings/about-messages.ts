@@ -44,7 +44,7 @@ export const aboutMessages = defineMessages({
     disclaimer:
       'O Chegadinho é feito por passageiros. Não representa o Metrofor nem qualquer órgão público.',
     scheduledTimes:
-      'Os horários são os da grade publicada, não em tempo real. O trem pode adiantar ou atrasar: chegue alguns minutos antes.',
+      'Os horários são os publicados, não em tempo real. O trem pode adiantar ou atrasar: chegue alguns minutos antes.',
     licence: { title: 'Software livre', subtitle: 'GNU GPL, versão 3 ou posterior. Sem garantia.' },
     privacy: { title: 'Privacidade', subtitle: 'Sem conta, anúncios ou rastreadores' },
     dataSources: { title: 'Fontes dos dados', subtitle: 'De onde vem cada informação' },

@@ -7,6 +7,8 @@ import * as WebBrowser from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { bindOverlayStore, createOverlayStore } from '@/core/navigation/overlay-store';
+
 import { expoLinkOpener } from './expo-link-opener';
 import { expoSoundPlayer } from './expo-sound-player';
 import { expoSpeechPlayer } from './expo-speech-player';
@@ -172,8 +174,10 @@ describe('files', () => {
 });
 
 describe('time picker', () => {
+  const provideOverlayStore = bindOverlayStore(createOverlayStore());
+
   function createPicker(onConfirm) {
-    return (
+    return provideOverlayStore(
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <NativeTimePicker
           title="Title"
@@ -181,7 +185,7 @@ describe('time picker', () => {
           onConfirm={onConfirm}
           onCancel={() => {}}
         />
-      </SafeAreaInsetsContext>
+      </SafeAreaInsetsContext>,
     );
   }
 

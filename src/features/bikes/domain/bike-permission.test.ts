@@ -119,7 +119,9 @@ describe('special operations', () => {
   });
 
   test.each(['sul', 'oeste'])('an exemption allows the peak on %s', (lineId) => {
-    expect(getPermission(lineId, `${TUESDAY} 07:00`, addBikeOperation('allowed')).status).toBe('yes');
+    expect(getPermission(lineId, `${TUESDAY} 07:00`, addBikeOperation('allowed')).status).toBe(
+      'yes',
+    );
   });
 
   test('a ban wins over an exemption', () => {
