@@ -1,3 +1,3 @@
 # Written by `npm run data:build`. Never edit or revert it.
-timetable: 000006-2ef546c5
-rules: 000009-e1f5f8ad
+timetable: 000007-d7c62da0
+rules: 000010-8a1e1634

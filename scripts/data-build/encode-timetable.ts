@@ -60,6 +60,14 @@ function encodePatterns(patterns: TimetableFacts['patterns']): PatternRecord[] {
   });
 }
 
+function hasSeparateEntrance({
+  entrances,
+  lat,
+  lon,
+}: Pick<Station, 'entrances' | 'lat' | 'lon'>): boolean {
+  return entrances.some((entrance) => entrance.lat !== lat || entrance.lon !== lon);
+}
+
 function encodeStations(
   stations: readonly StationFacts[],
 ): Pick<TimetableFile, 'stations' | 'stationSources'> {
@@ -72,6 +80,7 @@ function encodeStations(
     stationSources,
     stations: stations.map(({ source, accessibilitySource, ...station }) => ({
       ...station,
+      entrances: hasSeparateEntrance(station) ? station.entrances : undefined,
       sourceIndex: getSourceIndex(source),
       accessibilitySourceIndex: accessibilitySource && getSourceIndex(accessibilitySource),
     })),
@@ -96,12 +105,14 @@ export function encodeTimetable(facts: TimetableFacts): object {
     patterns: encodePatterns(facts.patterns),
     places: {
       ...encodePoints(places),
-      aliases: places.map((place) => place.aliases),
       categories: places.map((place) => place.category),
       kinds: places.map((place) => place.kind),
       neighbourhoods: places.map((place) => place.neighbourhood),
       cities: places.map((place) => place.city),
     },
+    placeAliases: places.flatMap(({ aliases }, index) =>
+      aliases.length > 0 ? { index, aliases } : [],
+    ),
     bikeStations: encodePoints(facts.bikeStations),
   };
 }

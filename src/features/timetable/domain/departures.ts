@@ -32,11 +32,12 @@ export interface DepartureFilter {
   readonly directionId?: 0 | 1;
 }
 
-/** Returns the whole service day in time order. A trip's last stop is not a departure. */
+/** Returns the service day from `startAt` on, in time order. A trip's last stop is not a departure. */
 export function listDepartures(
   data: TransitData,
   filter: DepartureFilter,
   serviceDate: LocalDate,
+  startAt: Instant = -Infinity,
 ): Departure[] {
   const { stationId } = filter;
   const midnight = toInstant(serviceDate, 0);
@@ -53,6 +54,8 @@ export function listDepartures(
     const stopIndex = stationIds.indexOf(stationId);
     for (const trip of pattern.trips) {
       const seconds = getItem(trip.departures, stopIndex);
+      const at = midnight + seconds * SECOND_MS;
+      if (at < startAt) continue;
       departures.push({
         stationId,
         lineId,
@@ -61,7 +64,7 @@ export function listDepartures(
         tripId: trip.id,
         serviceDate,
         seconds,
-        at: midnight + seconds * SECOND_MS,
+        at,
         isEstimate: status === 'unconfirmed',
       });
     }
@@ -77,8 +80,7 @@ export function listRemainingDepartures(
 ): Departure[] {
   const today = getLocalDate(now);
   return [addLocalDays(today, -1), today]
-    .flatMap((serviceDate) => listDepartures(data, filter, serviceDate))
-    .filter((departure) => departure.at >= now)
+    .flatMap((serviceDate) => listDepartures(data, filter, serviceDate, now))
     .sort((a, b) => a.at - b.at);
 }
 

@@ -146,6 +146,9 @@ export function* checkTimetable(file: TimetableFile): Violations {
     file.services.map((service) => service.serviceId),
   );
   yield* checkUnique('places.ids', file.places.ids);
+  for (const { index } of file.placeAliases) {
+    if (index >= file.places.ids.length) yield `placeAliases: unknown place index ${index}`;
+  }
   yield* checkUnique('bikeStations.ids', file.bikeStations.ids);
   yield* checkLines(file);
   yield* checkStationSources(file);

@@ -19,8 +19,22 @@ function decodeStations({ lines, stations, stationSources }: TimetableFile): Sta
   return stations.map((station) => {
     const { sourceIndex, accessibilitySourceIndex } = station;
     const stationLines = linesByStationId.get(station.id) ?? [];
+    // Without a JIT, a spread that adds fields is slower than a literal.
     return {
-      ...station,
+      id: station.id,
+      name: station.name,
+      aliases: station.aliases,
+      address: station.address,
+      city: station.city,
+      lat: station.lat,
+      lon: station.lon,
+      isUnderground: station.isUnderground,
+      hasElevator: station.hasElevator,
+      hasRamp: station.hasRamp,
+      hasLift: station.hasLift,
+      helpNote: station.helpNote,
+      accessibilityYear: station.accessibilityYear,
+      entrances: station.entrances ?? [{ lat: station.lat, lon: station.lon }],
       region: getItem(stationLines, 0).region,
       lineIds: stationLines.map((line) => line.id),
       source: getItem(stationSources, sourceIndex),
@@ -48,31 +62,41 @@ function expandTrips({ lineId, stationIds, timings }: PatternRecord, serviceId: 
   return trips;
 }
 
-/** Returns one pattern for each service that has trips in `record`. */
-function decodePatterns(record: PatternRecord): TripPattern[] {
-  const { lineId, directionId, stationIds, timings } = record;
-  const serviceIds = timings.flatMap(({ starts }) => starts.map((start) => start.serviceId));
-  return [...new Set(serviceIds)].map((serviceId) => {
-    let trips: Trip[] | undefined;
-    return {
-      serviceId,
-      lineId,
-      directionId,
-      stationIds,
-      get trips() {
-        return (trips ??= expandTrips(record, serviceId));
-      },
-    };
-  });
+/** A class, because a getter is slow to define on each of many literals. A spread drops `trips`. */
+class LazyTripPattern implements TripPattern {
+  readonly lineId: string;
+  readonly directionId: 0 | 1;
+  readonly stationIds: readonly string[];
+  private expandedTrips: Trip[] | undefined;
+
+  constructor(
+    private readonly record: PatternRecord,
+    readonly serviceId: string,
+  ) {
+    this.lineId = record.lineId;
+    this.directionId = record.directionId;
+    this.stationIds = record.stationIds;
+  }
+
+  get trips(): readonly Trip[] {
+    return (this.expandedTrips ??= expandTrips(this.record, this.serviceId));
+  }
 }
 
-function decodePlaces({ places }: TimetableFile): Place[] {
+/** Returns one pattern for each service that has trips in `record`. */
+function decodePatterns(record: PatternRecord): TripPattern[] {
+  const serviceIds = record.timings.flatMap(({ starts }) => starts.map((start) => start.serviceId));
+  return [...new Set(serviceIds)].map((serviceId) => new LazyTripPattern(record, serviceId));
+}
+
+function decodePlaces({ places, placeAliases }: TimetableFile): Place[] {
+  const aliasesByIndex = new Map(placeAliases.map(({ index, aliases }) => [index, aliases]));
   return places.ids.map((id, index) => ({
     id,
     name: getItem(places.names, index),
     lat: getItem(places.lats, index),
     lon: getItem(places.lons, index),
-    aliases: getItem(places.aliases, index),
+    aliases: aliasesByIndex.get(index) ?? [],
     category: getItem(places.categories, index),
     kind: getItem(places.kinds, index),
     neighbourhood: getItem(places.neighbourhoods, index),

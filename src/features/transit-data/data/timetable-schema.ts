@@ -62,8 +62,10 @@ export type PatternRecord = Omit<TripPattern, 'serviceId' | 'trips'> & {
 /** The lines determine `region` and `lineIds`. The sources are indexes into `stationSources`. */
 export interface StationRecord extends Omit<
   Station,
-  'region' | 'lineIds' | 'source' | 'accessibilitySource'
+  'region' | 'lineIds' | 'entrances' | 'source' | 'accessibilitySource'
 > {
+  /** Absent when the station's own position is its only entrance. */
+  readonly entrances?: Station['entrances'];
   readonly sourceIndex: number;
   readonly accessibilitySourceIndex?: number;
 }
@@ -115,9 +117,8 @@ const stationsSchema = createListSchema<StationRecord>({
   lat: isLatitude,
   lon: isLongitude,
   isUnderground: isBoolean,
-  entrances: createArrayGuard(
-    createRecordGuard<Coordinates>({ lat: isLatitude, lon: isLongitude }),
-    1,
+  entrances: createOptionalGuard(
+    createArrayGuard(createRecordGuard<Coordinates>({ lat: isLatitude, lon: isLongitude }), 1),
   ),
   hasElevator: isAvailability,
   hasRamp: isAvailability,
@@ -170,7 +171,6 @@ const pointColumns = {
 const placeColumnsSchema = z
   .object({
     ...pointColumns,
-    aliases: createColumnSchema(isTextArray),
     categories: createColumnSchema(createEnumGuard(PLACE_CATEGORIES)),
     kinds: createColumnSchema(createEnumGuard(PLACE_KINDS)),
     neighbourhoods: createColumnSchema(isTextOrEmpty),
@@ -195,6 +195,8 @@ export const timetableFileSchema = z.object({
   patterns: patternsSchema.check(z.minLength(1)),
   integrations: integrationsSchema,
   places: placeColumnsSchema,
+  /** `index` is a position in the columns of `places`. */
+  placeAliases: createListSchema({ index: isIndex, aliases: isTextArray }),
   placeSource: sourceRefSchema,
   bikeStations: bikeStationColumnsSchema,
   bikeStationSource: sourceRefSchema,
