@@ -11,11 +11,11 @@ import { Touchable } from './touchable';
 const useStyles = createStylesHook((colors) => ({
   // The chips scroll to the screen's edges, past the page's margins.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  group: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  group: { flexDirection: 'row', gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.lg },
   chip: {
     minHeight: sizes.chip,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { illustrationColors } from '@/core/theme/colors';
@@ -20,6 +20,9 @@ interface RailIllustrationProps {
 
 const HEIGHT = 120;
 const ICON_SIZE = 32;
+/** On a short phone the picture shrinks, to keep the text and the action in view. */
+const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_SCALE = 0.6;
 const DESCENDING_RAIL = ['M12 24H84C116 24 116 60 148 60', 'M180 60C212 60 212 96 244 96H316'];
 const ASCENDING_RAIL = ['M12 96H84C116 96 116 60 148 60', 'M180 60C212 60 212 24 244 24H316'];
 const STATION_POINTS = [
@@ -30,7 +33,7 @@ const STATION_POINTS = [
 ];
 
 const styles = StyleSheet.create({
-  frame: { height: HEIGHT, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  frame: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });
 
 /** Two rails that cross at a station, which holds `icon`. */
@@ -40,16 +43,18 @@ export function RailIllustration({
   isInterrupted = false,
 }: RailIllustrationProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_SCALE : 1;
+  const height = HEIGHT * scale;
   const rails = [
     { paths: DESCENDING_RAIL, color: getStrokeColor(illustrationColors[strokes[0]], isDark) },
     { paths: ASCENDING_RAIL, color: getStrokeColor(illustrationColors[strokes[1]], isDark) },
   ];
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { height }]}>
       <Svg
         viewBox={`0 0 328 ${HEIGHT}`}
         width="100%"
-        height={HEIGHT}
+        height={height}
         style={StyleSheet.absoluteFill}
       >
         {rails.map(({ paths: [inboundPath, outboundPath], color }) => (
@@ -69,7 +74,7 @@ export function RailIllustration({
           <Circle cx={164} cy={60} r={34} />
         </G>
       </Svg>
-      <AppIcon icon={icon} size={ICON_SIZE} />
+      <AppIcon icon={icon} size={ICON_SIZE * scale} />
     </View>
   );
 }

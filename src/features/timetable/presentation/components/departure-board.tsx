@@ -22,7 +22,10 @@ import {
 import { formatNextDepartures } from '../format-next-departures';
 import { Countdown } from './countdown';
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  direction: { columnGap: spacing.md, rowGap: spacing.xxs },
+});
 
 function DepartureRow({ direction }: { readonly direction: StationDirection }): ReactElement {
   const data = useTransitData();
@@ -40,7 +43,7 @@ function DepartureRow({ direction }: { readonly direction: StationDirection }): 
   return (
     <SentenceView label={[lineName, `${towards} ${terminusName}`, ...spokenParts].join(', ')}>
       <Row stacksOnLargeText style={styles.row}>
-        <Row gap="md" isFlexible wraps={isLargeText}>
+        <Row isFlexible wraps style={styles.direction}>
           <LineBadge lineId={direction.lineId} />
           <Column isFlexible>
             <AppText variant="caption" tone="secondaryText">

@@ -96,10 +96,12 @@ export function InterruptionCard({ station }: { readonly station?: Station }): R
           title={messages.unconfirmed}
           spokenText={`${messages.unconfirmed}. ${description}`}
           action={
-            cause.operation && {
-              title: messages.seeAnnouncements,
-              onPress: () => router.push(ROUTES.announcements),
-            }
+            hasEstimates
+              ? undefined
+              : {
+                  title: messages.seeAnnouncements,
+                  onPress: () => router.push(ROUTES.announcements),
+                }
           }
         >
           {description}
