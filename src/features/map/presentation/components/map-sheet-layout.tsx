@@ -1,6 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -86,6 +94,8 @@ export function MapSheetLayout({
   const [controlsBottom, measureControls] = useMeasuredHeight(
     insets.top + sizes.control + 2 * spacing.sm,
   );
+  // The sheet carries the answer, so the map mounts one render later.
+  const isMapMounted = useDeferredValue(true, false);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   const sheetInset = footer === undefined ? insets.bottom : 0;
@@ -124,12 +134,14 @@ export function MapSheetLayout({
   return (
     <View style={styles.screen}>
       <View style={styles.stage} onLayout={measureStage}>
-        <TransitMap
-          subject={subject}
-          riderPosition={riderPosition}
-          viewport={viewport}
-          onPressStation={onPressStation}
-        />
+        {isMapMounted && (
+          <TransitMap
+            subject={subject}
+            riderPosition={riderPosition}
+            viewport={viewport}
+            onPressStation={onPressStation}
+          />
+        )}
         <MapAttribution sheetPosition={sheetPosition} expandedPosition={controlsBottom} />
         <View
           style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}

@@ -43,6 +43,9 @@ interface DestinationFinderProps {
 /** Indexing blocks JavaScript, so it waits until the screen has appeared. */
 const INDEX_DELAY_MS = 350;
 
+/** About what fits above the keyboard. The other rows render after these have appeared. */
+const VISIBLE_ROW_COUNT = 6;
+
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
@@ -139,6 +142,7 @@ export function DestinationFinder({
             action={{ title: messages.clearText, variant: 'secondary', onPress: () => setText('') }}
           />
         }
+        initialNumToRender={VISIBLE_ROW_COUNT}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
