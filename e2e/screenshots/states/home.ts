@@ -35,5 +35,4 @@ export const states: readonly ScreenState[] = [
   { name: 'home-holiday-night', href: '/', simulation: { now: '2027-04-21T23:58' } },
   { name: 'home-old-source', href: '/', simulation: { now: '2027-03-16T10:00' } },
   { name: 'home-expired', href: '/', simulation: { now: '2028-01-04T10:00' } },
-  { name: 'not-found', href: '/no-such-page' },
 ];
