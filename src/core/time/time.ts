@@ -19,7 +19,6 @@ export const MINUTE_SECONDS = 60;
 export const HOUR_SECONDS = 3600;
 export const DAY_SECONDS = 86_400;
 export const SUNDAY = 0;
-export const SATURDAY = 6;
 
 /** Ceará is at UTC−3 all year. No other module applies this offset or reads the phone's zone. */
 const UTC_OFFSET_MS = -3 * HOUR_MS;
