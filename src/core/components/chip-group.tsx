@@ -1,26 +1,17 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/core/theme/tokens';
-import { createStylesHook } from '@/core/theme/use-theme';
+import { spacing } from '@/core/theme/tokens';
 
-import { AppText } from './app-text';
+import { Chip } from './chip';
 import type { SingleChoiceProps } from './single-choice';
 import { Touchable } from './touchable';
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   // The chips scroll to the screen's edges, past the page's margins.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   group: { flexDirection: 'row', gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.lg },
-  chip: {
-    minHeight: sizes.chip,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
-  selectedChip: { backgroundColor: colors.primary },
-}));
+});
 
 /** A single choice in one scrolling row. `onChange` also fires for the selected chip. */
 export function ChipGroup<Value extends string>({
@@ -29,7 +20,6 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
-  const styles = useStyles();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -43,11 +33,7 @@ export function ChipGroup<Value extends string>({
               label={option.label ?? option.title}
               onPress={() => onChange(option.value)}
             >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <AppText variant="label" tone={isSelected ? 'onPrimary' : 'text'}>
-                  {option.title}
-                </AppText>
-              </View>
+              <Chip title={option.title} isSelected={isSelected} />
             </Touchable>
           );
         })}

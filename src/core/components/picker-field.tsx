@@ -5,8 +5,7 @@ import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { createStylesHook } from '@/core/theme/use-theme';
 
 import { AppIcon } from './app-icon';
-import { AppText } from './app-text';
-import { Column } from './stack';
+import { PickedValue } from './picked-value';
 import { FormField } from './text-field';
 import { Touchable } from './touchable';
 
@@ -55,19 +54,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.field, error !== undefined && styles.invalidField]}
       >
-        <Column isFlexible>
-          <AppText
-            variant={isEmpty ? 'body' : 'headline'}
-            tone={isEmpty ? 'secondaryText' : 'text'}
-          >
-            {text}
-          </AppText>
-          {detail !== undefined && (
-            <AppText variant="caption" tone="secondaryText">
-              {detail}
-            </AppText>
-          )}
-        </Column>
+        <PickedValue text={text} detail={detail} isEmpty={isEmpty} />
         <AppIcon icon={icon} tone="secondaryText" />
       </Touchable>
     </FormField>

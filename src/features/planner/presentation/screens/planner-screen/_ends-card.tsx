@@ -2,9 +2,9 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { Divider } from '@/core/components/divided-list';
 import { IconButton } from '@/core/components/icon-button';
+import { PickedValue } from '@/core/components/picked-value';
 import { Column, Row } from '@/core/components/stack';
 import { Touchable } from '@/core/components/touchable';
 import { useMessages } from '@/core/i18n/use-messages';
@@ -63,19 +63,7 @@ function EndButton({ end, name, detail, onPick }: EndButtonProps): ReactElement 
       style={styles.end}
     >
       <View style={[styles.dot, end === 'to' && styles.filledDot]} />
-      <Column isFlexible>
-        <AppText
-          variant={name === undefined ? 'body' : 'headline'}
-          tone={name === undefined ? 'secondaryText' : 'text'}
-        >
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" tone="secondaryText">
-            {detail}
-          </AppText>
-        )}
-      </Column>
+      <PickedValue text={title} detail={detail} isEmpty={name === undefined} />
     </Touchable>
   );
 }
